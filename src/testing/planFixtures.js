@@ -1,0 +1,19 @@
+import { applyHizbMark } from '../utils/planUpdates';
+import { createPlanSegments } from '../utils/planSegments';
+
+export function buildPlan({ book = 'quran', days = 30, startDate, readDays = [] }) {
+  const segments = createPlanSegments(book, days).map((segment) => ({
+    ...segment,
+    status: readDays.includes(segment.day) ? 'read' : 'due',
+  }));
+  return { id: 'plan-1', book, days, startDate, segments };
+}
+
+export function buildHizbProgress({ planDays = 7, startDate, readDates = [] }) {
+  const groupId = 'group-1';
+  const [progress] = readDates.reduce(
+    (progressList, date) => applyHizbMark(progressList, { groupId, date, planDays, isRead: true }),
+    [{ groupId, planDays, startDate, marks: [] }],
+  );
+  return progress;
+}

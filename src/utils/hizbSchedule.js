@@ -1,0 +1,100 @@
+import { addCalendarDays, countDaysBetween, listCalendarDates } from './calendarDates';
+import { getDayStatus } from './planSchedule';
+import { getHizbReading } from './planSegments';
+
+// `progress` is one member's plan in one group: `{ groupId, planDays, startDate, marks }`. A mark is
+// `{ date, dayIndex, planDays, status }`. Marks dated before `startDate` belong to earlier plans.
+
+/** Returns the cycle that holds `today`; the first cycle if the plan has not started. */
+export function getCurrentCycle({ planDays, startDate }, today) {
+  const completedCount = Math.floor(Math.max(0, countDaysBetween(startDate, today)) / planDays);
+  return {
+    number: completedCount + 1,
+    firstDate: addCalendarDays(startDate, completedCount * planDays),
+  };
+}
+
+function createDay(groupId, { date, dayIndex, planDays, status }, today) {
+  return {
+    date,
+    dayNumber: dayIndex,
+    status: getDayStatus({ date, isRead: status === 'read' }, today),
+    reading: getHizbReading(planDays, dayIndex),
+    source: { type: 'hizb', groupId, date },
+  };
+}
+
+/** Returns the stored mark for `date`, or an unread one from the current plan, or null. */
+export function findHizbMark({ planDays, startDate, marks }, date) {
+  const storedMark = marks.find((mark) => mark.date === date);
+  if (storedMark) return storedMark;
+  if (date < startDate) return null;
+  const dayIndex = (countDaysBetween(startDate, date) % planDays) + 1;
+  return { date, dayIndex, planDays, status: 'missed' };
+}
+
+export function findHizbDay(progress, date, today) {
+  const mark = findHizbMark(progress, date);
+  return mark && createDay(progress.groupId, mark, today);
+}
+
+/** Lists a missed mark for each day of the current plan before `endDate` that has no mark. */
+export function listUnmarkedDays({ planDays, startDate, marks }, endDate) {
+  const markedDates = new Set(marks.map((mark) => mark.date));
+  return listCalendarDates(startDate, countDaysBetween(startDate, endDate))
+    .map((date, offset) => ({
+      date,
+      dayIndex: (offset % planDays) + 1,
+      planDays,
+      status: 'missed',
+    }))
+    .filter((mark) => !markedDates.has(mark.date));
+}
+
+function findNextDay(progress, today) {
+  const markedDates = new Set(progress.marks.map((mark) => mark.date));
+  let date = today < progress.startDate ? progress.startDate : addCalendarDays(today, 1);
+  while (markedDates.has(date)) date = addCalendarDays(date, 1);
+  return findHizbDay(progress, date, today);
+}
+
+/** @returns {import('./planSchedule').Schedule & { cycleNumber: number }} */
+export function createHizbSchedule(progress, today) {
+  const cycle = getCurrentCycle(progress, today);
+  const days = listCalendarDates(cycle.firstDate, progress.planDays).map((date) =>
+    findHizbDay(progress, date, today),
+  );
+  const missedDays = [...progress.marks, ...listUnmarkedDays(progress, today)]
+    .filter((mark) => mark.status === 'missed' && mark.date < today)
+    .sort((left, right) => (left.date < right.date ? -1 : 1))
+    .map((mark) => createDay(progress.groupId, mark, today));
+  const readCount = days.filter((day) => day.status === 'read').length;
+  return {
+    days,
+    currentDay: findHizbDay(progress, today, today),
+    nextDay: findNextDay(progress, today),
+    missedDays,
+    readCount,
+    isComplete: readCount === days.length,
+    cycleNumber: cycle.number,
+  };
+}
+
+/** Returns the latest day that `member` has read in their current cycle, or 0. */
+export function getDayReached({ planDays, startDate, readDates }, today) {
+  const { firstDate } = getCurrentCycle({ planDays, startDate }, today);
+  const dates = listCalendarDates(firstDate, planDays);
+  return Math.max(0, ...readDates.map((date) => dates.indexOf(date) + 1));
+}
+
+/** Returns the mean of `dayReached / planDays` over `members` as a percentage, rounded down. */
+export function getGroupPercentage(members) {
+  if (members.length === 0) return 0;
+  // A common multiple of the plan lengths keeps the sum an exact integer.
+  const scale = 7 * 15 * 32;
+  const total = members.reduce(
+    (sum, { dayReached, planDays }) => sum + (dayReached * scale) / planDays,
+    0,
+  );
+  return Math.floor((total * 100) / (scale * members.length));
+}
