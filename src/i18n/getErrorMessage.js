@@ -6,3 +6,7 @@ const NAMESPACES = Object.keys(resources.en);
 export function getErrorMessage(t, error) {
   return t([`errors.${error?.code}`, 'errors.unknown'], { ns: NAMESPACES });
 }
+
+export function isConnectionError(error) {
+  return ['network_unreachable', 'timeout', 'needs_connection'].includes(error?.code);
+}

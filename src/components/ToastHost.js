@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hideToast, useToastStore } from '../store/useToastStore';
+import { createThemedStyles, radius, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const MESSAGE_DURATION_MS = 5000;
+const ACTION_DURATION_MS = 8000;
+const FOOTER_HEIGHT = sizes.button + 2 * spacing.md;
+
+/** Draws the current toast above the screen's footer. */
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+
+  function runAction() {
+    hideToast();
+    toast.action.onPress();
+  }
+
+  return (
+    <View style={[styles.toast, { bottom: insets.bottom + FOOTER_HEIGHT + spacing.sm }]}>
+      <AppText color="background" style={styles.message}>
+        {toast.message}
+      </AppText>
+      {toast.action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <AppText variant="header" color="primaryTint" style={styles.actionLabel}>
+            {toast.action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

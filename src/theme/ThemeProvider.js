@@ -1,0 +1,18 @@
+import { StatusBar } from 'expo-status-bar';
+import { useColorScheme } from 'react-native';
+
+import { usePreferenceStore } from '../store/usePreferenceStore';
+import { darkTheme, lightTheme, ThemeContext } from './useTheme';
+
+export function ThemeProvider({ children }) {
+  const themeMode = usePreferenceStore((state) => state.themeMode);
+  const systemScheme = useColorScheme();
+  const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
+
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}

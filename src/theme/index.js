@@ -1,0 +1,8 @@
+export { opacity, radius, sizes, spacing } from './metrics';
+export {
+  ARABIC_LINE_HEIGHT_RATIO,
+  arabicFonts,
+  COMPACT_FONT_SCALE,
+  typography,
+} from './typography';
+export { createThemedStyles, useTheme } from './useTheme';
