@@ -1,0 +1,5 @@
+import { io } from 'socket.io-client';
+
+export function createSocket(url, options) {
+  return io(url, options);
+}
