@@ -1,0 +1,73 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+
+import { findFreePort, LOOPBACK_ADDRESS } from './network.mjs';
+import { PYTHON_PATH, SERVER_DIRECTORY } from './paths.mjs';
+
+const DEVELOPMENT_JWT_SECRET = 'development-only-secret-never-used-in-a-deployment';
+const STARTUP_TIMEOUT_MS = 120_000;
+const POLL_INTERVAL_MS = 200;
+
+/** Returns the server's settings as environment variables. `previewUrls` are allowed by CORS. */
+export function createServerVariables({
+  databaseUrl,
+  publicUrl = 'http://localhost:8000',
+  previewUrls = [],
+}) {
+  return {
+    DATABASE_URL: databaseUrl,
+    JWT_SECRET: process.env.JWT_SECRET ?? DEVELOPMENT_JWT_SECRET,
+    PUBLIC_URL: publicUrl,
+    CORS_ORIGINS: JSON.stringify(previewUrls),
+  };
+}
+
+/** Resolves to false when `isRunning` turns false or the timeout passes before `url` answers. */
+export async function waitForUrl(url, isRunning) {
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (isRunning() && Date.now() < deadline) {
+    const response = await fetch(url).catch(() => null);
+    if (response?.ok) return true;
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  return false;
+}
+
+/** Starts the real server on a free loopback port. `variables` override its settings. */
+export async function startServer({ variables, ...settings }) {
+  const port = await findFreePort();
+  const apiUrl = `http://${LOOPBACK_ADDRESS}:${port}`;
+  const serverProcess = spawn(
+    PYTHON_PATH,
+    [
+      '-m',
+      'uvicorn',
+      'halka.main:app',
+      `--port=${port}`,
+      '--log-level=warning',
+      '--no-access-log',
+      '--ws-per-message-deflate=false',
+    ],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: {
+        ...process.env,
+        ...createServerVariables({ publicUrl: apiUrl, ...settings }),
+        ...variables,
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  const exited = once(serverProcess, 'exit');
+  const stop = async () => {
+    serverProcess.kill('SIGKILL');
+    await exited;
+  };
+
+  if (!(await waitForUrl(`${apiUrl}/health`, () => serverProcess.exitCode === null))) {
+    await stop();
+    throw new Error(`The server did not answer at ${apiUrl}/health.`);
+  }
+  return { apiUrl, stop };
+}
