@@ -1,0 +1,264 @@
+import type { Client, Options as Options2, TDataShape } from './client';
+import type {
+  ClaimPartData,
+  ClaimPartErrors,
+  ClaimPartResponses,
+  ClaimPartsData,
+  ClaimPartsErrors,
+  ClaimPartsResponses,
+  CreateGroupData,
+  CreateGroupErrors,
+  CreateGroupResponses,
+  CreateMembershipData,
+  CreateMembershipErrors,
+  CreateMembershipResponses,
+  CreateRoundData,
+  CreateRoundErrors,
+  CreateRoundResponses,
+  CreateTokenData,
+  CreateTokenErrors,
+  CreateTokenResponses,
+  CreateUserData,
+  CreateUserErrors,
+  CreateUserResponses,
+  DeleteCurrentUserData,
+  DeleteCurrentUserErrors,
+  DeleteCurrentUserResponses,
+  DeleteMembershipData,
+  DeleteMembershipErrors,
+  DeleteMembershipResponses,
+  GetBoardData,
+  GetBoardErrors,
+  GetBoardResponses,
+  GetCodePreviewData,
+  GetCodePreviewErrors,
+  GetCodePreviewResponses,
+  GetCurrentUserData,
+  GetCurrentUserErrors,
+  GetCurrentUserResponses,
+  GetGroupPreviewData,
+  GetGroupPreviewErrors,
+  GetGroupPreviewResponses,
+  GetHealthData,
+  GetHealthErrors,
+  GetHealthResponses,
+  ListGroupsData,
+  ListGroupsErrors,
+  ListGroupsResponses,
+  MarkPartReadData,
+  MarkPartReadErrors,
+  MarkPartReadResponses,
+  RedistributeRoundData,
+  RedistributeRoundErrors,
+  RedistributeRoundResponses,
+  ReleasePartData,
+  ReleasePartErrors,
+  ReleasePartResponses,
+  ReplaceInviteCodeData,
+  ReplaceInviteCodeErrors,
+  ReplaceInviteCodeResponses,
+  UndoPartReadData,
+  UndoPartReadErrors,
+  UndoPartReadResponses,
+  UpdateCurrentUserData,
+  UpdateCurrentUserErrors,
+  UpdateCurrentUserResponses,
+  UpdateGroupData,
+  UpdateGroupErrors,
+  UpdateGroupResponses,
+} from './types.gen';
+export type Options<
+  TData extends TDataShape = TDataShape,
+  ThrowOnError extends boolean = boolean,
+  TResponse = unknown,
+> = Options2<TData, ThrowOnError, TResponse> & {
+  /**
+   * You can provide a client instance returned by `createClient()` instead of
+   * individual options. This might be also useful if you want to implement a
+   * custom client.
+   */
+  client?: Client;
+  /**
+   * You can pass arbitrary values through the `meta` object. This can be
+   * used to access values that aren't defined as part of the SDK function.
+   */
+  meta?: Record<string, unknown>;
+};
+/**
+ * Get Board
+ */
+export declare const getBoard: <ThrowOnError extends boolean = false>(
+  options: Options<GetBoardData, ThrowOnError>,
+) => import('./client').RequestResult<GetBoardResponses, GetBoardErrors, ThrowOnError>;
+/**
+ * Create Round
+ *
+ * Starts the round after `currentRoundId`. A repeat creates nothing.
+ */
+export declare const createRound: <ThrowOnError extends boolean = false>(
+  options: Options<CreateRoundData, ThrowOnError>,
+) => import('./client').RequestResult<CreateRoundResponses, CreateRoundErrors, ThrowOnError>;
+/**
+ * Redistribute Round
+ */
+export declare const redistributeRound: <ThrowOnError extends boolean = false>(
+  options: Options<RedistributeRoundData, ThrowOnError>,
+) => import('./client').RequestResult<
+  RedistributeRoundResponses,
+  RedistributeRoundErrors,
+  ThrowOnError
+>;
+/**
+ * Claim Parts
+ *
+ * Claims all of `parts` or none.
+ */
+export declare const claimParts: <ThrowOnError extends boolean = false>(
+  options: Options<ClaimPartsData, ThrowOnError>,
+) => import('./client').RequestResult<ClaimPartsResponses, ClaimPartsErrors, ThrowOnError>;
+/**
+ * Claim Part
+ */
+export declare const claimPart: <ThrowOnError extends boolean = false>(
+  options: Options<ClaimPartData, ThrowOnError>,
+) => import('./client').RequestResult<ClaimPartResponses, ClaimPartErrors, ThrowOnError>;
+/**
+ * Release Part
+ *
+ * The owner or the admin returns a claimed part to the pool.
+ */
+export declare const releasePart: <ThrowOnError extends boolean = false>(
+  options: Options<ReleasePartData, ThrowOnError>,
+) => import('./client').RequestResult<ReleasePartResponses, ReleasePartErrors, ThrowOnError>;
+/**
+ * Mark Part Read
+ *
+ * Marks the caller's claimed part, or any open part, as read. Idempotent.
+ */
+export declare const markPartRead: <ThrowOnError extends boolean = false>(
+  options: Options<MarkPartReadData, ThrowOnError>,
+) => import('./client').RequestResult<MarkPartReadResponses, MarkPartReadErrors, ThrowOnError>;
+/**
+ * Undo Part Read
+ *
+ * Returns the caller's read part to claimed. Idempotent.
+ */
+export declare const undoPartRead: <ThrowOnError extends boolean = false>(
+  options: Options<UndoPartReadData, ThrowOnError>,
+) => import('./client').RequestResult<UndoPartReadResponses, UndoPartReadErrors, ThrowOnError>;
+/**
+ * List Groups
+ */
+export declare const listGroups: <ThrowOnError extends boolean = false>(
+  options?: Options<ListGroupsData, ThrowOnError>,
+) => import('./client').RequestResult<ListGroupsResponses, ListGroupsErrors, ThrowOnError>;
+/**
+ * Create Group
+ */
+export declare const createGroup: <ThrowOnError extends boolean = false>(
+  options: Options<CreateGroupData, ThrowOnError>,
+) => import('./client').RequestResult<CreateGroupResponses, CreateGroupErrors, ThrowOnError>;
+/**
+ * Update Group
+ */
+export declare const updateGroup: <ThrowOnError extends boolean = false>(
+  options: Options<UpdateGroupData, ThrowOnError>,
+) => import('./client').RequestResult<UpdateGroupResponses, UpdateGroupErrors, ThrowOnError>;
+/**
+ * Replace Invite Code
+ */
+export declare const replaceInviteCode: <ThrowOnError extends boolean = false>(
+  options: Options<ReplaceInviteCodeData, ThrowOnError>,
+) => import('./client').RequestResult<
+  ReplaceInviteCodeResponses,
+  ReplaceInviteCodeErrors,
+  ThrowOnError
+>;
+/**
+ * Get Group Preview
+ *
+ * A public group, or one that the caller has joined.
+ */
+export declare const getGroupPreview: <ThrowOnError extends boolean = false>(
+  options: Options<GetGroupPreviewData, ThrowOnError>,
+) => import('./client').RequestResult<
+  GetGroupPreviewResponses,
+  GetGroupPreviewErrors,
+  ThrowOnError
+>;
+/**
+ * Create Membership
+ *
+ * Joins by `inviteCode`, or by the `groupId` of a public group. A repeat changes nothing.
+ */
+export declare const createMembership: <ThrowOnError extends boolean = false>(
+  options: Options<CreateMembershipData, ThrowOnError>,
+) => import('./client').RequestResult<
+  CreateMembershipResponses,
+  CreateMembershipErrors,
+  ThrowOnError
+>;
+/**
+ * Delete Membership
+ *
+ * Leaves the group when `userId` is the caller; otherwise the admin removes that member.
+ */
+export declare const deleteMembership: <ThrowOnError extends boolean = false>(
+  options: Options<DeleteMembershipData, ThrowOnError>,
+) => import('./client').RequestResult<
+  DeleteMembershipResponses,
+  DeleteMembershipErrors,
+  ThrowOnError
+>;
+/**
+ * Create User
+ */
+export declare const createUser: <ThrowOnError extends boolean = false>(
+  options: Options<CreateUserData, ThrowOnError>,
+) => import('./client').RequestResult<CreateUserResponses, CreateUserErrors, ThrowOnError>;
+/**
+ * Create Token
+ */
+export declare const createToken: <ThrowOnError extends boolean = false>(
+  options: Options<CreateTokenData, ThrowOnError>,
+) => import('./client').RequestResult<CreateTokenResponses, CreateTokenErrors, ThrowOnError>;
+/**
+ * Delete Current User
+ */
+export declare const deleteCurrentUser: <ThrowOnError extends boolean = false>(
+  options?: Options<DeleteCurrentUserData, ThrowOnError>,
+) => import('./client').RequestResult<
+  DeleteCurrentUserResponses,
+  DeleteCurrentUserErrors,
+  ThrowOnError
+>;
+/**
+ * Get Current User
+ */
+export declare const getCurrentUser: <ThrowOnError extends boolean = false>(
+  options?: Options<GetCurrentUserData, ThrowOnError>,
+) => import('./client').RequestResult<GetCurrentUserResponses, GetCurrentUserErrors, ThrowOnError>;
+/**
+ * Update Current User
+ */
+export declare const updateCurrentUser: <ThrowOnError extends boolean = false>(
+  options: Options<UpdateCurrentUserData, ThrowOnError>,
+) => import('./client').RequestResult<
+  UpdateCurrentUserResponses,
+  UpdateCurrentUserErrors,
+  ThrowOnError
+>;
+/**
+ * Get Code Preview
+ */
+export declare const getCodePreview: <ThrowOnError extends boolean = false>(
+  options: Options<GetCodePreviewData, ThrowOnError>,
+) => import('./client').RequestResult<GetCodePreviewResponses, GetCodePreviewErrors, ThrowOnError>;
+/**
+ * Get Health
+ *
+ * Answers 503 while PostgreSQL is unreachable.
+ */
+export declare const getHealth: <ThrowOnError extends boolean = false>(
+  options?: Options<GetHealthData, ThrowOnError>,
+) => import('./client').RequestResult<GetHealthResponses, GetHealthErrors, ThrowOnError>;

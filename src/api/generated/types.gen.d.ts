@@ -1,0 +1,1211 @@
+export type ClientOptions = {
+  baseURL: `${string}://${string}` | (string & {});
+};
+/**
+ * Board
+ */
+export type Board = {
+  group: GroupPublic;
+  round: RoundPublic;
+  /**
+   * Members
+   */
+  members: Array<MemberPublic>;
+  /**
+   * Parts
+   */
+  parts: Array<PartPublic>;
+};
+/**
+ * Book
+ */
+export type Book = 'cevsen' | 'quran' | 'hizb';
+/**
+ * CodePreview
+ *
+ * `type` names the one of `group` and `liveSession` that is set.
+ */
+export type CodePreview = {
+  /**
+   * Type
+   */
+  type: 'group' | 'liveSession';
+  /**
+   * Code
+   */
+  code: string;
+  group: GroupPreview | null;
+  liveSession: LiveSessionPreview | null;
+};
+/**
+ * DistributionMode
+ */
+export type DistributionMode = 'equal' | 'turn' | 'open' | 'perMember';
+/**
+ * ErrorResponse
+ */
+export type ErrorResponse = {
+  /**
+   * Code
+   */
+  code: string;
+  /**
+   * Detail
+   */
+  detail: string;
+};
+/**
+ * GroupCreate
+ */
+export type GroupCreate = {
+  /**
+   * Hizbplandays
+   */
+  hizbPlanDays?: 7 | 15 | 32 | null;
+  /**
+   * Hizbstartdate
+   */
+  hizbStartDate?: string | null;
+  /**
+   * Name
+   */
+  name: string;
+  book: Book;
+  mode: DistributionMode;
+  /**
+   * Ispublic
+   */
+  isPublic: boolean;
+  /**
+   * Expectedmembers
+   */
+  expectedMembers?: number | null;
+};
+/**
+ * GroupPreview
+ *
+ * What a non-member may see: no names and no invite code.
+ */
+export type GroupPreview = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Name
+   */
+  name: string;
+  book: Book;
+  mode: DistributionMode;
+  /**
+   * Ispublic
+   */
+  isPublic: boolean;
+  /**
+   * Membercount
+   */
+  memberCount: number;
+  /**
+   * Roundnumber
+   */
+  roundNumber: number;
+  /**
+   * Partcount
+   */
+  partCount: number;
+  /**
+   * Openpartcount
+   */
+  openPartCount: number;
+  /**
+   * Readcount
+   */
+  readCount: number;
+  /**
+   * Ismember
+   */
+  isMember: boolean;
+};
+/**
+ * GroupPublic
+ */
+export type GroupPublic = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Name
+   */
+  name: string;
+  book: Book;
+  mode: DistributionMode;
+  /**
+   * Ispublic
+   */
+  isPublic: boolean;
+  /**
+   * Invitecode
+   */
+  inviteCode: string;
+  /**
+   * Adminid
+   */
+  adminId: string;
+  /**
+   * Expectedmembers
+   */
+  expectedMembers: number | null;
+  /**
+   * Currentroundid
+   */
+  currentRoundId: string;
+  /**
+   * Createdat
+   */
+  createdAt: string;
+  /**
+   * Inviteurl
+   */
+  readonly inviteUrl: string;
+};
+/**
+ * GroupSummary
+ *
+ * A group with its current round's counts and the caller's parts or Hizb plan.
+ */
+export type GroupSummary = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Name
+   */
+  name: string;
+  book: Book;
+  mode: DistributionMode;
+  /**
+   * Ispublic
+   */
+  isPublic: boolean;
+  /**
+   * Invitecode
+   */
+  inviteCode: string;
+  /**
+   * Adminid
+   */
+  adminId: string;
+  /**
+   * Expectedmembers
+   */
+  expectedMembers: number | null;
+  /**
+   * Currentroundid
+   */
+  currentRoundId: string;
+  /**
+   * Createdat
+   */
+  createdAt: string;
+  /**
+   * Membercount
+   */
+  memberCount: number;
+  /**
+   * Roundnumber
+   */
+  roundNumber: number;
+  roundStatus: RoundStatus;
+  /**
+   * Partcount
+   */
+  partCount: number;
+  /**
+   * Claimedcount
+   */
+  claimedCount: number;
+  /**
+   * Readcount
+   */
+  readCount: number;
+  /**
+   * Myclaimedindexes
+   */
+  myClaimedIndexes: Array<number>;
+  /**
+   * Myreadcount
+   */
+  myReadCount: number;
+  /**
+   * Hizbplandays
+   */
+  hizbPlanDays: 7 | 15 | 32 | null;
+  /**
+   * Hizbstartdate
+   */
+  hizbStartDate: string | null;
+  /**
+   * Inviteurl
+   */
+  readonly inviteUrl: string;
+};
+/**
+ * GroupUpdate
+ *
+ * An absent or null field keeps its value.
+ */
+export type GroupUpdate = {
+  /**
+   * Name
+   */
+  name?: string | null;
+  /**
+   * Ispublic
+   */
+  isPublic?: boolean | null;
+  /**
+   * Adminid
+   */
+  adminId?: string | null;
+};
+/**
+ * Health
+ */
+export type Health = {
+  /**
+   * Status
+   */
+  status: 'ok';
+};
+/**
+ * HizbReadMark
+ */
+export type HizbReadMark = {
+  /**
+   * Date
+   */
+  date: string;
+  /**
+   * Dayindex
+   */
+  dayIndex: number;
+};
+/**
+ * Language
+ */
+export type Language = 'tr' | 'en' | 'nl';
+/**
+ * LiveSessionPreview
+ */
+export type LiveSessionPreview = {
+  /**
+   * Code
+   */
+  code: string;
+  book: Book;
+};
+/**
+ * MemberPublic
+ */
+export type MemberPublic = {
+  /**
+   * Userid
+   */
+  userId: string;
+  /**
+   * Displayname
+   */
+  displayName: string;
+  /**
+   * Turnorder
+   *
+   * Join order from 1; stable when other members leave.
+   */
+  turnOrder: number;
+  /**
+   * Joinedat
+   */
+  joinedAt: string;
+  /**
+   * Hizbplandays
+   */
+  hizbPlanDays: 7 | 15 | 32 | null;
+  /**
+   * Hizbstartdate
+   */
+  hizbStartDate: string | null;
+  /**
+   * The read day with the latest date in the member's current plan.
+   */
+  hizbLatestRead: HizbReadMark | null;
+};
+/**
+ * MembershipCreate
+ */
+export type MembershipCreate = {
+  /**
+   * Hizbplandays
+   */
+  hizbPlanDays?: 7 | 15 | 32 | null;
+  /**
+   * Hizbstartdate
+   */
+  hizbStartDate?: string | null;
+  /**
+   * Invitecode
+   */
+  inviteCode?: string | null;
+  /**
+   * Groupid
+   */
+  groupId?: string | null;
+};
+/**
+ * PartPublic
+ */
+export type PartPublic = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Roundid
+   */
+  roundId: string;
+  /**
+   * Index
+   */
+  index: number;
+  state: PartState;
+  /**
+   * Claimedby
+   */
+  claimedBy: string | null;
+  /**
+   * Claimedat
+   */
+  claimedAt: string | null;
+  /**
+   * Readat
+   */
+  readAt: string | null;
+  /**
+   * Viaprint
+   */
+  viaPrint: boolean;
+  /**
+   * Version
+   */
+  version: number;
+};
+/**
+ * PartReadMark
+ */
+export type PartReadMark = {
+  /**
+   * Version
+   */
+  version: number;
+  /**
+   * Viaprint
+   */
+  viaPrint: boolean;
+  /**
+   * Readat
+   */
+  readAt: string;
+};
+/**
+ * PartReference
+ */
+export type PartReference = {
+  /**
+   * Version
+   */
+  version: number;
+  /**
+   * Id
+   */
+  id: string;
+};
+/**
+ * PartState
+ */
+export type PartState = 'open' | 'claimed' | 'read';
+/**
+ * PartVersion
+ *
+ * The version of the part that the caller last saw.
+ */
+export type PartVersion = {
+  /**
+   * Version
+   */
+  version: number;
+};
+/**
+ * PartsClaim
+ */
+export type PartsClaim = {
+  /**
+   * Parts
+   */
+  parts: Array<PartReference>;
+};
+/**
+ * RoundCreate
+ */
+export type RoundCreate = {
+  /**
+   * Currentroundid
+   */
+  currentRoundId: string;
+};
+/**
+ * RoundPublic
+ */
+export type RoundPublic = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Groupid
+   */
+  groupId: string;
+  /**
+   * Number
+   */
+  number: number;
+  status: RoundStatus;
+  /**
+   * Startedat
+   */
+  startedAt: string;
+  /**
+   * Completedat
+   */
+  completedAt: string | null;
+};
+/**
+ * RoundStatus
+ */
+export type RoundStatus = 'active' | 'complete';
+/**
+ * TokenCreate
+ */
+export type TokenCreate = {
+  /**
+   * Recoverycode
+   */
+  recoveryCode: string;
+};
+/**
+ * TokenPublic
+ */
+export type TokenPublic = {
+  /**
+   * Token
+   */
+  token: string;
+  user: UserPublic;
+};
+/**
+ * UserCreate
+ */
+export type UserCreate = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Recoverycode
+   */
+  recoveryCode: string;
+  /**
+   * Displayname
+   */
+  displayName?: string | null;
+  language: Language;
+};
+/**
+ * UserPublic
+ */
+export type UserPublic = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Displayname
+   */
+  displayName: string;
+  language: Language;
+  /**
+   * Createdat
+   */
+  createdAt: string;
+};
+/**
+ * UserUpdate
+ *
+ * An absent or null field keeps its value. An empty `displayName` clears the name.
+ */
+export type UserUpdate = {
+  /**
+   * Displayname
+   */
+  displayName?: string | null;
+  language?: Language | null;
+};
+/**
+ * Board
+ */
+export type BoardWritable = {
+  group: GroupPublicWritable;
+  round: RoundPublic;
+  /**
+   * Members
+   */
+  members: Array<MemberPublic>;
+  /**
+   * Parts
+   */
+  parts: Array<PartPublic>;
+};
+/**
+ * GroupPublic
+ */
+export type GroupPublicWritable = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Name
+   */
+  name: string;
+  book: Book;
+  mode: DistributionMode;
+  /**
+   * Ispublic
+   */
+  isPublic: boolean;
+  /**
+   * Invitecode
+   */
+  inviteCode: string;
+  /**
+   * Adminid
+   */
+  adminId: string;
+  /**
+   * Expectedmembers
+   */
+  expectedMembers: number | null;
+  /**
+   * Currentroundid
+   */
+  currentRoundId: string;
+  /**
+   * Createdat
+   */
+  createdAt: string;
+};
+/**
+ * GroupSummary
+ *
+ * A group with its current round's counts and the caller's parts or Hizb plan.
+ */
+export type GroupSummaryWritable = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Name
+   */
+  name: string;
+  book: Book;
+  mode: DistributionMode;
+  /**
+   * Ispublic
+   */
+  isPublic: boolean;
+  /**
+   * Invitecode
+   */
+  inviteCode: string;
+  /**
+   * Adminid
+   */
+  adminId: string;
+  /**
+   * Expectedmembers
+   */
+  expectedMembers: number | null;
+  /**
+   * Currentroundid
+   */
+  currentRoundId: string;
+  /**
+   * Createdat
+   */
+  createdAt: string;
+  /**
+   * Membercount
+   */
+  memberCount: number;
+  /**
+   * Roundnumber
+   */
+  roundNumber: number;
+  roundStatus: RoundStatus;
+  /**
+   * Partcount
+   */
+  partCount: number;
+  /**
+   * Claimedcount
+   */
+  claimedCount: number;
+  /**
+   * Readcount
+   */
+  readCount: number;
+  /**
+   * Myclaimedindexes
+   */
+  myClaimedIndexes: Array<number>;
+  /**
+   * Myreadcount
+   */
+  myReadCount: number;
+  /**
+   * Hizbplandays
+   */
+  hizbPlanDays: 7 | 15 | 32 | null;
+  /**
+   * Hizbstartdate
+   */
+  hizbStartDate: string | null;
+};
+export type GetBoardData = {
+  body?: never;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+  };
+  query?: never;
+  url: '/api/groups/{groupId}/board';
+};
+export type GetBoardErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type GetBoardError = GetBoardErrors[keyof GetBoardErrors];
+export type GetBoardResponses = {
+  /**
+   * Successful Response
+   */
+  200: Board;
+};
+export type GetBoardResponse = GetBoardResponses[keyof GetBoardResponses];
+export type CreateRoundData = {
+  body: RoundCreate;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+  };
+  query?: never;
+  url: '/api/groups/{groupId}/rounds';
+};
+export type CreateRoundErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type CreateRoundError = CreateRoundErrors[keyof CreateRoundErrors];
+export type CreateRoundResponses = {
+  /**
+   * Successful Response
+   */
+  201: Board;
+};
+export type CreateRoundResponse = CreateRoundResponses[keyof CreateRoundResponses];
+export type RedistributeRoundData = {
+  body?: never;
+  path: {
+    /**
+     * Roundid
+     */
+    roundId: string;
+  };
+  query?: never;
+  url: '/api/rounds/{roundId}/redistribute';
+};
+export type RedistributeRoundErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type RedistributeRoundError = RedistributeRoundErrors[keyof RedistributeRoundErrors];
+export type RedistributeRoundResponses = {
+  /**
+   * Successful Response
+   */
+  200: Board;
+};
+export type RedistributeRoundResponse =
+  RedistributeRoundResponses[keyof RedistributeRoundResponses];
+export type ClaimPartsData = {
+  body: PartsClaim;
+  path: {
+    /**
+     * Roundid
+     */
+    roundId: string;
+  };
+  query?: never;
+  url: '/api/rounds/{roundId}/claims';
+};
+export type ClaimPartsErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ClaimPartsError = ClaimPartsErrors[keyof ClaimPartsErrors];
+export type ClaimPartsResponses = {
+  /**
+   * Response Claimparts
+   *
+   * Successful Response
+   */
+  200: Array<PartPublic>;
+};
+export type ClaimPartsResponse = ClaimPartsResponses[keyof ClaimPartsResponses];
+export type ClaimPartData = {
+  body: PartVersion;
+  path: {
+    /**
+     * Partid
+     */
+    partId: string;
+  };
+  query?: never;
+  url: '/api/parts/{partId}/claim';
+};
+export type ClaimPartErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ClaimPartError = ClaimPartErrors[keyof ClaimPartErrors];
+export type ClaimPartResponses = {
+  /**
+   * Successful Response
+   */
+  200: PartPublic;
+};
+export type ClaimPartResponse = ClaimPartResponses[keyof ClaimPartResponses];
+export type ReleasePartData = {
+  body: PartVersion;
+  path: {
+    /**
+     * Partid
+     */
+    partId: string;
+  };
+  query?: never;
+  url: '/api/parts/{partId}/release';
+};
+export type ReleasePartErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ReleasePartError = ReleasePartErrors[keyof ReleasePartErrors];
+export type ReleasePartResponses = {
+  /**
+   * Successful Response
+   */
+  200: PartPublic;
+};
+export type ReleasePartResponse = ReleasePartResponses[keyof ReleasePartResponses];
+export type MarkPartReadData = {
+  body: PartReadMark;
+  path: {
+    /**
+     * Partid
+     */
+    partId: string;
+  };
+  query?: never;
+  url: '/api/parts/{partId}/read';
+};
+export type MarkPartReadErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type MarkPartReadError = MarkPartReadErrors[keyof MarkPartReadErrors];
+export type MarkPartReadResponses = {
+  /**
+   * Successful Response
+   */
+  200: PartPublic;
+};
+export type MarkPartReadResponse = MarkPartReadResponses[keyof MarkPartReadResponses];
+export type UndoPartReadData = {
+  body: PartVersion;
+  path: {
+    /**
+     * Partid
+     */
+    partId: string;
+  };
+  query?: never;
+  url: '/api/parts/{partId}/undo';
+};
+export type UndoPartReadErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type UndoPartReadError = UndoPartReadErrors[keyof UndoPartReadErrors];
+export type UndoPartReadResponses = {
+  /**
+   * Successful Response
+   */
+  200: PartPublic;
+};
+export type UndoPartReadResponse = UndoPartReadResponses[keyof UndoPartReadResponses];
+export type ListGroupsData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/api/groups';
+};
+export type ListGroupsErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ListGroupsError = ListGroupsErrors[keyof ListGroupsErrors];
+export type ListGroupsResponses = {
+  /**
+   * Response Listgroups
+   *
+   * Successful Response
+   */
+  200: Array<GroupSummary>;
+};
+export type ListGroupsResponse = ListGroupsResponses[keyof ListGroupsResponses];
+export type CreateGroupData = {
+  body: GroupCreate;
+  path?: never;
+  query?: never;
+  url: '/api/groups';
+};
+export type CreateGroupErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type CreateGroupError = CreateGroupErrors[keyof CreateGroupErrors];
+export type CreateGroupResponses = {
+  /**
+   * Successful Response
+   */
+  201: GroupPublic;
+};
+export type CreateGroupResponse = CreateGroupResponses[keyof CreateGroupResponses];
+export type UpdateGroupData = {
+  body: GroupUpdate;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+  };
+  query?: never;
+  url: '/api/groups/{groupId}';
+};
+export type UpdateGroupErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type UpdateGroupError = UpdateGroupErrors[keyof UpdateGroupErrors];
+export type UpdateGroupResponses = {
+  /**
+   * Successful Response
+   */
+  200: GroupPublic;
+};
+export type UpdateGroupResponse = UpdateGroupResponses[keyof UpdateGroupResponses];
+export type ReplaceInviteCodeData = {
+  body?: never;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+  };
+  query?: never;
+  url: '/api/groups/{groupId}/invite-code';
+};
+export type ReplaceInviteCodeErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ReplaceInviteCodeError = ReplaceInviteCodeErrors[keyof ReplaceInviteCodeErrors];
+export type ReplaceInviteCodeResponses = {
+  /**
+   * Successful Response
+   */
+  200: GroupPublic;
+};
+export type ReplaceInviteCodeResponse =
+  ReplaceInviteCodeResponses[keyof ReplaceInviteCodeResponses];
+export type GetGroupPreviewData = {
+  body?: never;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+  };
+  query?: never;
+  url: '/api/groups/{groupId}/preview';
+};
+export type GetGroupPreviewErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type GetGroupPreviewError = GetGroupPreviewErrors[keyof GetGroupPreviewErrors];
+export type GetGroupPreviewResponses = {
+  /**
+   * Successful Response
+   */
+  200: GroupPreview;
+};
+export type GetGroupPreviewResponse = GetGroupPreviewResponses[keyof GetGroupPreviewResponses];
+export type CreateMembershipData = {
+  body: MembershipCreate;
+  path?: never;
+  query?: never;
+  url: '/api/memberships';
+};
+export type CreateMembershipErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type CreateMembershipError = CreateMembershipErrors[keyof CreateMembershipErrors];
+export type CreateMembershipResponses = {
+  /**
+   * Successful Response
+   */
+  201: GroupPublic;
+};
+export type CreateMembershipResponse = CreateMembershipResponses[keyof CreateMembershipResponses];
+export type DeleteMembershipData = {
+  body?: never;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+    /**
+     * Userid
+     */
+    userId: string;
+  };
+  query?: never;
+  url: '/api/groups/{groupId}/members/{userId}';
+};
+export type DeleteMembershipErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type DeleteMembershipError = DeleteMembershipErrors[keyof DeleteMembershipErrors];
+export type DeleteMembershipResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type DeleteMembershipResponse = DeleteMembershipResponses[keyof DeleteMembershipResponses];
+export type CreateUserData = {
+  body: UserCreate;
+  path?: never;
+  query?: never;
+  url: '/api/users';
+};
+export type CreateUserErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type CreateUserError = CreateUserErrors[keyof CreateUserErrors];
+export type CreateUserResponses = {
+  /**
+   * Successful Response
+   */
+  201: TokenPublic;
+};
+export type CreateUserResponse = CreateUserResponses[keyof CreateUserResponses];
+export type CreateTokenData = {
+  body: TokenCreate;
+  path?: never;
+  query?: never;
+  url: '/api/tokens';
+};
+export type CreateTokenErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type CreateTokenError = CreateTokenErrors[keyof CreateTokenErrors];
+export type CreateTokenResponses = {
+  /**
+   * Successful Response
+   */
+  200: TokenPublic;
+};
+export type CreateTokenResponse = CreateTokenResponses[keyof CreateTokenResponses];
+export type DeleteCurrentUserData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/api/users/me';
+};
+export type DeleteCurrentUserErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type DeleteCurrentUserError = DeleteCurrentUserErrors[keyof DeleteCurrentUserErrors];
+export type DeleteCurrentUserResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type DeleteCurrentUserResponse =
+  DeleteCurrentUserResponses[keyof DeleteCurrentUserResponses];
+export type GetCurrentUserData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/api/users/me';
+};
+export type GetCurrentUserErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type GetCurrentUserError = GetCurrentUserErrors[keyof GetCurrentUserErrors];
+export type GetCurrentUserResponses = {
+  /**
+   * Successful Response
+   */
+  200: UserPublic;
+};
+export type GetCurrentUserResponse = GetCurrentUserResponses[keyof GetCurrentUserResponses];
+export type UpdateCurrentUserData = {
+  body: UserUpdate;
+  path?: never;
+  query?: never;
+  url: '/api/users/me';
+};
+export type UpdateCurrentUserErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type UpdateCurrentUserError = UpdateCurrentUserErrors[keyof UpdateCurrentUserErrors];
+export type UpdateCurrentUserResponses = {
+  /**
+   * Successful Response
+   */
+  200: UserPublic;
+};
+export type UpdateCurrentUserResponse =
+  UpdateCurrentUserResponses[keyof UpdateCurrentUserResponses];
+export type GetCodePreviewData = {
+  body?: never;
+  path: {
+    /**
+     * Code
+     */
+    code: string;
+  };
+  query?: never;
+  url: '/api/codes/{code}';
+};
+export type GetCodePreviewErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type GetCodePreviewError = GetCodePreviewErrors[keyof GetCodePreviewErrors];
+export type GetCodePreviewResponses = {
+  /**
+   * Successful Response
+   */
+  200: CodePreview;
+};
+export type GetCodePreviewResponse = GetCodePreviewResponses[keyof GetCodePreviewResponses];
+export type GetHealthData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/health';
+};
+export type GetHealthErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type GetHealthError = GetHealthErrors[keyof GetHealthErrors];
+export type GetHealthResponses = {
+  /**
+   * Successful Response
+   */
+  200: Health;
+};
+export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
