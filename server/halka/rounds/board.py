@@ -10,6 +10,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from halka.errors import GroupNotFoundError, InvalidTokenError
+from halka.models import get_current_time
 from halka.rounds.schemas import Board
 
 BOARD_QUERY = text("""
@@ -21,15 +22,15 @@ SELECT json_build_object(
         FROM (
             SELECT m.user_id, users.display_name, m.turn_order, m.joined_at,
                 m.hizb_plan_days, m.hizb_start_date,
-                CASE WHEN m.hizb_plan_days IS NOT NULL THEN (
-                    SELECT json_build_object('date', h.date, 'day_index', h.day_index)
+                CASE WHEN m.hizb_plan_days IS NULL THEN '{}' ELSE ARRAY(
+                    SELECT h.date
                     FROM hizb_progress h
                     WHERE h.group_id = m.group_id AND h.user_id = m.user_id
                         AND h.status = 'read' AND h.plan_days = m.hizb_plan_days
-                        AND h.date >= m.hizb_start_date
-                    ORDER BY h.date DESC
-                    LIMIT 1
-                ) END AS hizb_latest_read
+                        -- The longest cycle is 32 days; 2 more cover every time zone.
+                        AND h.date >= greatest(m.hizb_start_date, CAST(:today AS date) - 34)
+                    ORDER BY h.date
+                ) END AS hizb_read_dates
             FROM memberships m JOIN users ON users.id = m.user_id
             WHERE m.group_id = groups.id
         ) member
@@ -50,7 +51,8 @@ USER_EXISTS_QUERY = text("SELECT EXISTS (SELECT FROM users WHERE id = :user_id)"
 
 async def load_board(connection: AsyncConnection, group_id: UUID, user_id: UUID) -> Board:
     """Also authenticates: a membership implies that the user exists."""
-    document = await connection.scalar(BOARD_QUERY, {"group_id": group_id, "user_id": user_id})
+    parameters = {"group_id": group_id, "user_id": user_id, "today": get_current_time().date()}
+    document = await connection.scalar(BOARD_QUERY, parameters)
     if document is not None:
         return Board.model_validate_json(document)
     if await connection.scalar(USER_EXISTS_QUERY, {"user_id": user_id}):

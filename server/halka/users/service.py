@@ -17,7 +17,9 @@ from halka.users.schemas import UserCreate, UserUpdate
 
 # A recovery code has 100 random bits, so it needs neither a per-user salt nor many rounds, and a
 # constant salt makes restoring one indexed lookup. Changing either value locks every user out.
-recovery_code_hasher = pbkdf2_sha256.using(salt=b"halka-recovery-code", rounds=1000)
+recovery_code_hasher: type[pbkdf2_sha256] = pbkdf2_sha256.using(  # type: ignore[no-untyped-call]
+    salt=b"halka-recovery-code", rounds=1000
+)
 
 
 def hash_recovery_code(recovery_code: str) -> str:
