@@ -109,7 +109,6 @@ export type {
   GroupSummaryWritable,
   GroupUpdate,
   Health,
-  HizbReadMark,
   Language,
   ListGroupsData,
   ListGroupsError,

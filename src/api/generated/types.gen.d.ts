@@ -280,19 +280,6 @@ export type Health = {
   status: 'ok';
 };
 /**
- * HizbReadMark
- */
-export type HizbReadMark = {
-  /**
-   * Date
-   */
-  date: string;
-  /**
-   * Dayindex
-   */
-  dayIndex: number;
-};
-/**
  * Language
  */
 export type Language = 'tr' | 'en' | 'nl';
@@ -337,9 +324,11 @@ export type MemberPublic = {
    */
   hizbStartDate: string | null;
   /**
-   * The read day with the latest date in the member's current plan.
+   * Hizbreaddates
+   *
+   * The current plan's read days, from 34 days before today in UTC, ascending.
    */
-  hizbLatestRead: HizbReadMark | null;
+  hizbReadDates: Array<string>;
 };
 /**
  * MembershipCreate
