@@ -1,5 +1,5 @@
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
-const UNREACHABLE_CODES = ['network_unreachable', 'timeout', 'server_unavailable'];
+const UNREACHABLE_CODES = ['network_unreachable', 'timeout', 'service_unavailable'];
 
 /** `status` is set only when the Halka server answered with a typed `{ code, detail }` body. */
 export class ApiError extends Error {
@@ -21,7 +21,7 @@ export function isRefusal(error) {
   );
 }
 
-/** Whether no answer came from the Halka server. The request may still have been committed. */
+/** Whether the server or its database did not answer. The request may still have been committed. */
 export function isUnreachable(error) {
   return UNREACHABLE_CODES.includes(error?.code);
 }

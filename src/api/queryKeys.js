@@ -1,5 +1,6 @@
 export const groupKeys = {
   list: () => ['groups'],
+  boards: () => ['board'],
   board: (groupId) => ['board', groupId],
   codePreview: (code) => ['codePreview', code],
   publicPreview: (groupId) => ['publicGroupPreview', groupId],

@@ -1,0 +1,19 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { removeGroupFromList } from '../../sync/groupCache';
+import { useIdentity } from '../useIdentity';
+
+/** Takes `{ groupId }`. */
+export function useLeaveGroupMutation() {
+  const { api, queryClient, queue } = useRuntime();
+  const { userId } = useIdentity();
+  return useMutation({
+    async mutationFn({ groupId }) {
+      // Queued marks count only while the user is a member.
+      await queue.flush();
+      await api.deleteMembership({ path: { groupId, userId } });
+    },
+    onSuccess: (_data, { groupId }) => removeGroupFromList(queryClient, groupId),
+  });
+}
