@@ -1,12 +1,20 @@
-import path from 'node:path';
-
 import { buildCevsenUnits } from './cevsen.mjs';
-import { PROJECT_DIRECTORY, readOptionalJsonFile, readProjectJson } from './files.mjs';
+import { readProjectJson } from './files.mjs';
+import { checkFontCoverage } from './fontCoverage.mjs';
 import { buildHizb, readMirroredPortion } from './hizb.mjs';
 import { mapLanguages } from './languages.mjs';
 import { loadPinnedFiles } from './pinnedFiles.mjs';
 import { buildQuranStructure, buildQuranUnits } from './quran.mjs';
 import { readArabicSource, readMeanings, readTranslations } from './quranSources.mjs';
+
+function checkFonts(unitsByBook, quranStructure) {
+  const assets = Object.values(unitsByBook).flatMap((units) => Object.values(units).flat());
+  const verses = assets.filter(({ sura }) => sura).map(({ arabic }) => arabic);
+  const prayers = assets.filter(({ sura }) => !sura).map(({ arabic }) => arabic);
+  const suraNames = quranStructure.suras.map(({ arabicName }) => arabicName);
+  checkFontCoverage('quran', [...verses, ...suraNames]);
+  checkFontCoverage('prayer', [...prayers, ...suraNames]);
+}
 
 /**
  * Builds and checks all books in memory. `sourceOptions` are those of `loadPinnedFile`.
@@ -28,9 +36,7 @@ export async function buildTexts({ requireAllSources, ...sourceOptions }) {
   });
   const cevsenUnits = buildCevsenUnits({
     sourceBabs: contents['cevsen.json'] ?? [],
-    translations: mapLanguages((language) =>
-      readOptionalJsonFile(path.join(PROJECT_DIRECTORY, `texts/cevsen/${language}.json`)),
-    ),
+    translations: mapLanguages((language) => readProjectJson(`texts/cevsen/${language}.json`)),
   });
   const hizb = buildHizb({
     portionTable: readProjectJson('texts/hizbPortions.json'),
@@ -45,5 +51,6 @@ export async function buildTexts({ requireAllSources, ...sourceOptions }) {
     hizbPages: hizb.pageTable,
     missingFiles: unreachableFiles.map(({ fileName }) => fileName),
   };
+  checkFonts(unitsByBook, manifest.quran);
   return { unitsByBook, manifest, unreachableFiles };
 }

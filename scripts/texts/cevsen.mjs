@@ -43,19 +43,17 @@ function resolveBabTranslation({ number, rows: sourceRows }, translation, langua
 export function buildCevsenUnits({ sourceBabs, translations }) {
   const units = {};
   for (const sourceBab of sourceBabs) {
-    const resolved = mapLanguages(
-      (language) =>
-        translations[language] &&
-        resolveBabTranslation(sourceBab, translations[language], language),
+    const resolved = mapLanguages((language) =>
+      resolveBabTranslation(sourceBab, translations[language], language),
     );
     units[sourceBab.number] = sourceBab.rows.map((sourceRow, rowIndex) => ({
       book: 'cevsen',
       unit: sourceBab.number,
       verse: rowIndex + 1,
       arabic: normalizeCevsenArabic(sourceRow.ar),
-      translation: mapLanguages((language) => resolved[language]?.texts[rowIndex] ?? null),
+      translation: mapLanguages((language) => resolved[language].texts[rowIndex]),
       ...(rowIndex === 0 && {
-        meaning: mapLanguages((language) => resolved[language]?.meaning ?? null),
+        meaning: mapLanguages((language) => resolved[language].meaning),
       }),
       ...(isRefrainRow(sourceRow) && { isRefrain: true }),
     }));

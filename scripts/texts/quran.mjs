@@ -5,6 +5,9 @@ import { LANGUAGES, mapLanguages } from './languages.mjs';
 const JUZ_COUNT = 30;
 const PAGE_COUNT = 604;
 
+// The Turkish source repeats 87:13 at 87:14, so that verse shows its meaning instead.
+const MISALIGNED_TRANSLATIONS = { tr: ['87:14'], en: [], nl: [] };
+
 const hafs = createHafs();
 
 const listNumbers = (count) => Array.from({ length: count }, (_, offset) => offset + 1);
@@ -26,6 +29,22 @@ function checkAlignment(label, texts, suras) {
   }
 }
 
+/** Throws if a verse repeats the previous verse's translation although its Arabic differs. */
+function checkRepeatedTranslations(assets) {
+  assets.slice(1).forEach((asset, previousIndex) => {
+    const previousAsset = assets[previousIndex];
+    for (const language of LANGUAGES) {
+      const isRepeated = asset.translation[language] === previousAsset.translation[language];
+      if (isRepeated && asset.arabic !== previousAsset.arabic) {
+        const reference = `${asset.sura}:${asset.verse}`;
+        throw new Error(
+          `Qur'an translation ${language} repeats the previous verse at ${reference}`,
+        );
+      }
+    }
+  });
+}
+
 /** Returns the text assets of each juz, keyed by juz number. */
 export function buildQuranUnits({ arabicSource, translations, meanings }) {
   for (const language of LANGUAGES) {
@@ -38,6 +57,12 @@ export function buildQuranUnits({ arabicSource, translations, meanings }) {
   const units = {};
   for (const { surah: sura, ayah: verse, text } of arabicSource.verses) {
     const juz = hafs.findJuz(sura, verse);
+    const meaning = mapLanguages((language) => meanings[language]?.[sura - 1][verse - 1] ?? null);
+    const translation = mapLanguages((language) =>
+      MISALIGNED_TRANSLATIONS[language].includes(`${sura}:${verse}`)
+        ? meaning[language]
+        : translations[language][sura - 1][verse - 1].trim(),
+    );
     (units[juz] ??= []).push({
       book: 'quran',
       unit: juz,
@@ -45,10 +70,11 @@ export function buildQuranUnits({ arabicSource, translations, meanings }) {
       verse,
       page: hafs.findPage(sura, verse),
       arabic: text,
-      translation: mapLanguages((language) => translations[language][sura - 1][verse - 1].trim()),
-      meaning: mapLanguages((language) => meanings[language]?.[sura - 1][verse - 1] ?? null),
+      translation,
+      meaning,
     });
   }
+  checkRepeatedTranslations(Object.values(units).flat());
   return units;
 }
 

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 
+import { applyErrata } from './errata.mjs';
 import { readProjectJson } from './files.mjs';
 
 const require = createRequire(import.meta.url);
@@ -47,7 +48,10 @@ export function readTranslations() {
   return {
     tr: groupBySura(turkishEntries),
     en: require('holy-quran/translations/QuranEnglish.js'),
-    nl: require('holy-quran/translations/QuranDutch.js'),
+    nl: applyErrata(
+      require('holy-quran/translations/QuranDutch.js'),
+      readProjectJson('texts/dutchErrata.json'),
+    ),
   };
 }
 
