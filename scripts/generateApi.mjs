@@ -18,15 +18,9 @@ const OPENAPI_PATH = path.join(SERVER_DIRECTORY, 'openapi.json');
 
 /** The Python module writes the file in place, so the previous content is returned with the new. */
 function exportOpenApi() {
-  const previous = fs.existsSync(OPENAPI_PATH) ? fs.readFileSync(OPENAPI_PATH, 'utf8') : '';
-  const output = execFileSync('.venv/bin/python', ['-m', 'halka.export_openapi'], {
-    cwd: SERVER_DIRECTORY,
-    encoding: 'utf8',
-  });
-  return {
-    previous,
-    current: output.startsWith('{') ? output : fs.readFileSync(OPENAPI_PATH, 'utf8'),
-  };
+  const previous = fs.readFileSync(OPENAPI_PATH, 'utf8');
+  execFileSync('.venv/bin/python', ['-m', 'halka.export_openapi'], { cwd: SERVER_DIRECTORY });
+  return { previous, current: fs.readFileSync(OPENAPI_PATH, 'utf8') };
 }
 
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
@@ -47,7 +41,6 @@ if (options.check) {
   }
   console.log('server/openapi.json and src/api/generated are up to date.');
 } else {
-  fs.writeFileSync(OPENAPI_PATH, openApi.current);
   writeFiles(CLIENT_DIRECTORY, clientFiles);
   console.log(`Wrote server/openapi.json and ${clientFiles.size} files in src/api/generated.`);
 }

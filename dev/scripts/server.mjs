@@ -19,7 +19,7 @@ export function createServerVariables({
     DATABASE_URL: databaseUrl,
     JWT_SECRET: process.env.JWT_SECRET ?? DEVELOPMENT_JWT_SECRET,
     PUBLIC_URL: publicUrl,
-    CORS_ORIGINS: JSON.stringify(previewUrls),
+    CORS_ORIGINS: previewUrls.join(','),
   };
 }
 
