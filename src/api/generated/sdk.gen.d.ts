@@ -1,5 +1,8 @@
 import type { Client, Options as Options2, TDataShape } from './client';
 import type {
+  ChangeHizbPlanData,
+  ChangeHizbPlanErrors,
+  ChangeHizbPlanResponses,
   ClaimPartData,
   ClaimPartErrors,
   ClaimPartResponses,
@@ -12,6 +15,9 @@ import type {
   CreateMembershipData,
   CreateMembershipErrors,
   CreateMembershipResponses,
+  CreatePlanData,
+  CreatePlanErrors,
+  CreatePlanResponses,
   CreateRoundData,
   CreateRoundErrors,
   CreateRoundResponses,
@@ -27,6 +33,9 @@ import type {
   DeleteMembershipData,
   DeleteMembershipErrors,
   DeleteMembershipResponses,
+  DeletePlanData,
+  DeletePlanErrors,
+  DeletePlanResponses,
   GetBoardData,
   GetBoardErrors,
   GetBoardResponses,
@@ -45,9 +54,21 @@ import type {
   ListGroupsData,
   ListGroupsErrors,
   ListGroupsResponses,
+  ListHizbProgressData,
+  ListHizbProgressErrors,
+  ListHizbProgressResponses,
+  ListPlansData,
+  ListPlansErrors,
+  ListPlansResponses,
+  MarkHizbDayData,
+  MarkHizbDayErrors,
+  MarkHizbDayResponses,
   MarkPartReadData,
   MarkPartReadErrors,
   MarkPartReadResponses,
+  MarkPlanSegmentData,
+  MarkPlanSegmentErrors,
+  MarkPlanSegmentResponses,
   RedistributeRoundData,
   RedistributeRoundErrors,
   RedistributeRoundResponses,
@@ -254,6 +275,64 @@ export declare const updateCurrentUser: <ThrowOnError extends boolean = false>(
 export declare const getCodePreview: <ThrowOnError extends boolean = false>(
   options: Options<GetCodePreviewData, ThrowOnError>,
 ) => import('./client').RequestResult<GetCodePreviewResponses, GetCodePreviewErrors, ThrowOnError>;
+/**
+ * List Plans
+ */
+export declare const listPlans: <ThrowOnError extends boolean = false>(
+  options?: Options<ListPlansData, ThrowOnError>,
+) => import('./client').RequestResult<ListPlansResponses, ListPlansErrors, ThrowOnError>;
+/**
+ * Create Plan
+ *
+ * A repeat with the same `id` changes nothing.
+ */
+export declare const createPlan: <ThrowOnError extends boolean = false>(
+  options: Options<CreatePlanData, ThrowOnError>,
+) => import('./client').RequestResult<CreatePlanResponses, CreatePlanErrors, ThrowOnError>;
+/**
+ * Mark Plan Segment
+ */
+export declare const markPlanSegment: <ThrowOnError extends boolean = false>(
+  options: Options<MarkPlanSegmentData, ThrowOnError>,
+) => import('./client').RequestResult<
+  MarkPlanSegmentResponses,
+  MarkPlanSegmentErrors,
+  ThrowOnError
+>;
+/**
+ * Delete Plan
+ *
+ * Succeeds also when the caller has no such plan.
+ */
+export declare const deletePlan: <ThrowOnError extends boolean = false>(
+  options: Options<DeletePlanData, ThrowOnError>,
+) => import('./client').RequestResult<DeletePlanResponses, DeletePlanErrors, ThrowOnError>;
+/**
+ * List Hizb Progress
+ *
+ * The caller's plan and marks in each of their Hizb groups.
+ */
+export declare const listHizbProgress: <ThrowOnError extends boolean = false>(
+  options?: Options<ListHizbProgressData, ThrowOnError>,
+) => import('./client').RequestResult<
+  ListHizbProgressResponses,
+  ListHizbProgressErrors,
+  ThrowOnError
+>;
+/**
+ * Mark Hizb Day
+ */
+export declare const markHizbDay: <ThrowOnError extends boolean = false>(
+  options: Options<MarkHizbDayData, ThrowOnError>,
+) => import('./client').RequestResult<MarkHizbDayResponses, MarkHizbDayErrors, ThrowOnError>;
+/**
+ * Change Hizb Plan
+ *
+ * Stores the previous plan's missed days, and drops its marks from the new start date on.
+ */
+export declare const changeHizbPlan: <ThrowOnError extends boolean = false>(
+  options: Options<ChangeHizbPlanData, ThrowOnError>,
+) => import('./client').RequestResult<ChangeHizbPlanResponses, ChangeHizbPlanErrors, ThrowOnError>;
 /**
  * Get Health
  *

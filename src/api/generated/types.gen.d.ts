@@ -38,6 +38,10 @@ export type CodePreview = {
   liveSession: LiveSessionPreview | null;
 };
 /**
+ * DayStatus
+ */
+export type DayStatus = 'due' | 'read' | 'missed';
+/**
  * DistributionMode
  */
 export type DistributionMode = 'equal' | 'turn' | 'open' | 'perMember';
@@ -280,6 +284,87 @@ export type Health = {
   status: 'ok';
 };
 /**
+ * HizbMarkPublic
+ */
+export type HizbMarkPublic = {
+  /**
+   * Date
+   */
+  date: string;
+  /**
+   * Dayindex
+   */
+  dayIndex: number;
+  /**
+   * Plandays
+   */
+  planDays: 7 | 15 | 32;
+  status: DayStatus;
+};
+/**
+ * HizbMarkUpdate
+ */
+export type HizbMarkUpdate = {
+  /**
+   * Plandays
+   *
+   * The length of the plan that the date belongs to.
+   */
+  planDays: 7 | 15 | 32;
+  /**
+   * Readat
+   *
+   * Null undoes the mark.
+   */
+  readAt: string | null;
+};
+/**
+ * HizbPlan
+ */
+export type HizbPlan = {
+  /**
+   * Plandays
+   */
+  planDays: 7 | 15 | 32;
+  /**
+   * Startdate
+   */
+  startDate: string;
+};
+/**
+ * HizbPlanChange
+ */
+export type HizbPlanChange = {
+  /**
+   * The plan that the caller last saw.
+   */
+  previousPlan: HizbPlan;
+  plan: HizbPlan;
+};
+/**
+ * HizbProgressPublic
+ */
+export type HizbProgressPublic = {
+  /**
+   * Plandays
+   */
+  planDays: 7 | 15 | 32;
+  /**
+   * Startdate
+   */
+  startDate: string;
+  /**
+   * Groupid
+   */
+  groupId: string;
+  /**
+   * Marks
+   *
+   * Read days, and days before startDate that an earlier plan missed.
+   */
+  marks: Array<HizbMarkPublic>;
+};
+/**
  * Language
  */
 export type Language = 'tr' | 'en' | 'nl';
@@ -444,6 +529,56 @@ export type PartsClaim = {
   parts: Array<PartReference>;
 };
 /**
+ * PlanCreate
+ */
+export type PlanCreate = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Book
+   */
+  book: 'cevsen' | 'quran';
+  /**
+   * Days
+   */
+  days: number;
+  /**
+   * Startdate
+   */
+  startDate: string;
+  /**
+   * Segments
+   */
+  segments: Array<Segment>;
+};
+/**
+ * PlanPublic
+ */
+export type PlanPublic = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Book
+   */
+  book: 'cevsen' | 'quran';
+  /**
+   * Days
+   */
+  days: number;
+  /**
+   * Startdate
+   */
+  startDate: string;
+  /**
+   * Segments
+   */
+  segments: Array<SegmentPublic>;
+};
+/**
  * RoundCreate
  */
 export type RoundCreate = {
@@ -482,6 +617,50 @@ export type RoundPublic = {
  * RoundStatus
  */
 export type RoundStatus = 'active' | 'complete';
+/**
+ * Segment
+ */
+export type Segment = {
+  /**
+   * Day
+   */
+  day: number;
+  /**
+   * From
+   */
+  from: string;
+  /**
+   * To
+   */
+  to: string;
+};
+/**
+ * SegmentMarkUpdate
+ */
+export type SegmentMarkUpdate = {
+  /**
+   * Isread
+   */
+  isRead: boolean;
+};
+/**
+ * SegmentPublic
+ */
+export type SegmentPublic = {
+  /**
+   * Day
+   */
+  day: number;
+  /**
+   * From
+   */
+  from: string;
+  /**
+   * To
+   */
+  to: string;
+  status: DayStatus;
+};
 /**
  * TokenCreate
  */
@@ -1178,6 +1357,178 @@ export type GetCodePreviewResponses = {
   200: CodePreview;
 };
 export type GetCodePreviewResponse = GetCodePreviewResponses[keyof GetCodePreviewResponses];
+export type ListPlansData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/api/plans';
+};
+export type ListPlansErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ListPlansError = ListPlansErrors[keyof ListPlansErrors];
+export type ListPlansResponses = {
+  /**
+   * Response Listplans
+   *
+   * Successful Response
+   */
+  200: Array<PlanPublic>;
+};
+export type ListPlansResponse = ListPlansResponses[keyof ListPlansResponses];
+export type CreatePlanData = {
+  body: PlanCreate;
+  path?: never;
+  query?: never;
+  url: '/api/plans';
+};
+export type CreatePlanErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type CreatePlanError = CreatePlanErrors[keyof CreatePlanErrors];
+export type CreatePlanResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type CreatePlanResponse = CreatePlanResponses[keyof CreatePlanResponses];
+export type MarkPlanSegmentData = {
+  body: SegmentMarkUpdate;
+  path: {
+    /**
+     * Planid
+     */
+    planId: string;
+    /**
+     * Day
+     */
+    day: number;
+  };
+  query?: never;
+  url: '/api/plans/{planId}/segments/{day}';
+};
+export type MarkPlanSegmentErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type MarkPlanSegmentError = MarkPlanSegmentErrors[keyof MarkPlanSegmentErrors];
+export type MarkPlanSegmentResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type MarkPlanSegmentResponse = MarkPlanSegmentResponses[keyof MarkPlanSegmentResponses];
+export type DeletePlanData = {
+  body?: never;
+  path: {
+    /**
+     * Planid
+     */
+    planId: string;
+  };
+  query?: never;
+  url: '/api/plans/{planId}';
+};
+export type DeletePlanErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type DeletePlanError = DeletePlanErrors[keyof DeletePlanErrors];
+export type DeletePlanResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type DeletePlanResponse = DeletePlanResponses[keyof DeletePlanResponses];
+export type ListHizbProgressData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/api/hizb-progress';
+};
+export type ListHizbProgressErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ListHizbProgressError = ListHizbProgressErrors[keyof ListHizbProgressErrors];
+export type ListHizbProgressResponses = {
+  /**
+   * Response Listhizbprogress
+   *
+   * Successful Response
+   */
+  200: Array<HizbProgressPublic>;
+};
+export type ListHizbProgressResponse = ListHizbProgressResponses[keyof ListHizbProgressResponses];
+export type MarkHizbDayData = {
+  body: HizbMarkUpdate;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+    /**
+     * Date
+     */
+    date: string;
+  };
+  query?: never;
+  url: '/api/groups/{groupId}/hizb-marks/{date}';
+};
+export type MarkHizbDayErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type MarkHizbDayError = MarkHizbDayErrors[keyof MarkHizbDayErrors];
+export type MarkHizbDayResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type MarkHizbDayResponse = MarkHizbDayResponses[keyof MarkHizbDayResponses];
+export type ChangeHizbPlanData = {
+  body: HizbPlanChange;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+  };
+  query?: never;
+  url: '/api/groups/{groupId}/hizb-plan';
+};
+export type ChangeHizbPlanErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ChangeHizbPlanError = ChangeHizbPlanErrors[keyof ChangeHizbPlanErrors];
+export type ChangeHizbPlanResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type ChangeHizbPlanResponse = ChangeHizbPlanResponses[keyof ChangeHizbPlanResponses];
 export type GetHealthData = {
   body?: never;
   path?: never;
