@@ -29,6 +29,7 @@ class Settings(DatabaseSettings):
     cors_origins: str = ""
     max_groups_per_user: int = Field(default=200, ge=1)
     max_members_per_group: int = Field(default=2000, ge=1)
+    host_grace_seconds: int = Field(default=60, ge=1)
     registration_rate_limit: str = "2000/10 minutes"
     address_guess_rate_limit: str = "300/10 minutes"
     user_guess_rate_limit: str = "20/10 minutes"

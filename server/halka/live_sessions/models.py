@@ -1,7 +1,8 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import Field
+from sqlalchemy import ColumnElement, and_
+from sqlmodel import Field, col
 
 from halka.books import Book
 from halka.models import TableModel, create_enum_column, get_current_time
@@ -22,6 +23,12 @@ class LiveSession(TableModel, table=True):
 
     def is_active(self) -> bool:
         """Derived from the clock, so the duration limit holds without a background worker."""
-        now = get_current_time()
-        has_ended = self.ended_at is not None and self.ended_at <= now
-        return not has_ended and now < self.started_at + MAX_SESSION_DURATION
+        return self.ended_at is None and get_current_time() < self.started_at + MAX_SESSION_DURATION
+
+
+def build_active_condition() -> ColumnElement[bool]:
+    """`LiveSession.is_active` as SQL."""
+    return and_(
+        col(LiveSession.ended_at).is_(None),
+        col(LiveSession.started_at) > get_current_time() - MAX_SESSION_DURATION,
+    )

@@ -2,8 +2,8 @@
 
 import socketio
 
-from halka.realtime.rooms import RevokingManager
+from halka.live_sessions.delivery import LiveSessionManager
 
 
-class RedisManager(socketio.AsyncRedisManager, RevokingManager):  # type: ignore[misc]
-    """RevokingManager comes last, so it sees local and remote events as they are delivered."""
+class RedisManager(socketio.AsyncRedisManager, LiveSessionManager):  # type: ignore[misc]
+    """LiveSessionManager comes last, so it sees local and remote events as they are delivered."""

@@ -2,8 +2,8 @@ from functools import cache
 
 import socketio
 
+from halka.live_sessions.delivery import LiveSessionManager
 from halka.realtime.redis_manager import RedisManager
-from halka.realtime.rooms import RevokingManager
 from halka.settings import get_settings
 
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
@@ -15,7 +15,7 @@ def get_socket_server() -> socketio.AsyncServer:
     manager = (
         RedisManager(settings.redis_url, channel=f"{settings.redis_prefix}:events")
         if settings.redis_url
-        else RevokingManager()
+        else LiveSessionManager()
     )
     return socketio.AsyncServer(
         async_mode="asgi",

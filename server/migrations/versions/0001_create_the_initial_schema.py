@@ -8,6 +8,8 @@ down_revision = None
 
 
 def upgrade() -> None:
+    # Celery creates its broker tables here when REDIS_URL is not set.
+    op.execute("CREATE SCHEMA jobs")
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "groups",
@@ -273,6 +275,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
+    op.execute("DROP SCHEMA jobs CASCADE")
     op.execute(
         "DROP TABLE solo_plan_segments, solo_plans, hizb_progress, positions, counters,"
         " live_sessions, parts, rounds, memberships, groups, users"
