@@ -12,6 +12,9 @@ import type {
   CreateGroupData,
   CreateGroupErrors,
   CreateGroupResponses,
+  CreateLiveSessionData,
+  CreateLiveSessionErrors,
+  CreateLiveSessionResponses,
   CreateMembershipData,
   CreateMembershipErrors,
   CreateMembershipResponses,
@@ -333,6 +336,18 @@ export declare const markHizbDay: <ThrowOnError extends boolean = false>(
 export declare const changeHizbPlan: <ThrowOnError extends boolean = false>(
   options: Options<ChangeHizbPlanData, ThrowOnError>,
 ) => import('./client').RequestResult<ChangeHizbPlanResponses, ChangeHizbPlanErrors, ThrowOnError>;
+/**
+ * Create Live Session
+ *
+ * Starts a session and ends the caller's previous one. The host then joins over the socket.
+ */
+export declare const createLiveSession: <ThrowOnError extends boolean = false>(
+  options: Options<CreateLiveSessionData, ThrowOnError>,
+) => import('./client').RequestResult<
+  CreateLiveSessionResponses,
+  CreateLiveSessionErrors,
+  ThrowOnError
+>;
 /**
  * Get Health
  *

@@ -369,6 +369,17 @@ export type HizbProgressPublic = {
  */
 export type Language = 'tr' | 'en' | 'nl';
 /**
+ * LiveSessionCreate
+ *
+ * The page id names the book.
+ */
+export type LiveSessionCreate = {
+  /**
+   * Page
+   */
+  page: string;
+};
+/**
  * LiveSessionPreview
  */
 export type LiveSessionPreview = {
@@ -377,6 +388,32 @@ export type LiveSessionPreview = {
    */
   code: string;
   book: Book;
+};
+/**
+ * LiveSessionPublic
+ */
+export type LiveSessionPublic = {
+  /**
+   * Code
+   */
+  code: string;
+  book: Book;
+  /**
+   * Page
+   */
+  page: string;
+  /**
+   * Audioon
+   */
+  audioOn: boolean;
+  /**
+   * Startedat
+   */
+  startedAt: string;
+  /**
+   * Url
+   */
+  readonly url: string;
 };
 /**
  * MemberPublic
@@ -859,6 +896,28 @@ export type GroupSummaryWritable = {
    * Hizbstartdate
    */
   hizbStartDate: string | null;
+};
+/**
+ * LiveSessionPublic
+ */
+export type LiveSessionPublicWritable = {
+  /**
+   * Code
+   */
+  code: string;
+  book: Book;
+  /**
+   * Page
+   */
+  page: string;
+  /**
+   * Audioon
+   */
+  audioOn: boolean;
+  /**
+   * Startedat
+   */
+  startedAt: string;
 };
 export type GetBoardData = {
   body?: never;
@@ -1529,6 +1588,27 @@ export type ChangeHizbPlanResponses = {
   204: void;
 };
 export type ChangeHizbPlanResponse = ChangeHizbPlanResponses[keyof ChangeHizbPlanResponses];
+export type CreateLiveSessionData = {
+  body: LiveSessionCreate;
+  path?: never;
+  query?: never;
+  url: '/api/live-sessions';
+};
+export type CreateLiveSessionErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type CreateLiveSessionError = CreateLiveSessionErrors[keyof CreateLiveSessionErrors];
+export type CreateLiveSessionResponses = {
+  /**
+   * Successful Response
+   */
+  201: LiveSessionPublic;
+};
+export type CreateLiveSessionResponse =
+  CreateLiveSessionResponses[keyof CreateLiveSessionResponses];
 export type GetHealthData = {
   body?: never;
   path?: never;
