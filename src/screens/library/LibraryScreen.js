@@ -1,0 +1,67 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { Screen, screenContentStyle } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { spacing } from '../../theme';
+import { LibraryIndex } from './LibraryIndex';
+import { SearchResults } from './SearchResults';
+
+const MAX_QUERY_LENGTH = 300;
+
+export function LibraryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState('sura');
+  const [query, setQuery] = useState('');
+  const searchedQuery = useDeferredValue(query.trim());
+
+  return (
+    <Screen
+      title={t('library:title')}
+      isScrollable={false}
+      headerActions={
+        <IconButton
+          icon="information-circle-outline"
+          label={t('library:sources.title')}
+          onPress={() => navigation.navigate('Sources')}
+        />
+      }
+    >
+      <View style={styles.searchBar}>
+        <TextField
+          label={t('library:search.label')}
+          isLabelHidden
+          icon="search-outline"
+          placeholder={t('library:search.placeholder')}
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          trailing={
+            query !== '' && (
+              <IconButton
+                icon="close-circle"
+                color="textMuted"
+                label={t('library:search.clear')}
+                onPress={() => setQuery('')}
+              />
+            )
+          }
+        />
+      </View>
+      {searchedQuery ? (
+        <SearchResults query={searchedQuery} />
+      ) : (
+        <LibraryIndex tab={tab} onTabChange={setTab} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchBar: { ...screenContentStyle, flexGrow: 0, paddingBottom: spacing.sm },
+});
