@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, useTheme } from '../theme';
+import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
+import { screenContentStyle } from './Screen';
+
+function NextPageStatus({ query }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator aria-label={t('loading')} color={colors.primary} style={styles.spinner} />
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <View style={styles.error}>
+      <ErrorBanner error={query.error} />
+      <Button
+        label={t('retry')}
+        icon="refresh"
+        variant="secondary"
+        onPress={() => query.fetchNextPage()}
+      />
+    </View>
+  );
+}
+
+/** A screen's list over an infinite `query`, with pull to refresh and loading at the end. */
+export function PagedList({ query, ...listProps }) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isError;
+
+  return (
+    <FlatList
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onEndReached={canLoadNextPage ? () => query.fetchNextPage() : undefined}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.card}
+        />
+      }
+      ListFooterComponent={<NextPageStatus query={query} />}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...screenContentStyle, gap: spacing.md },
+  spinner: { height: sizes.button },
+  error: { gap: spacing.sm },
+});

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ChipGroup } from '../../components/ChipGroup';
+import { IconButton } from '../../components/IconButton';
+import { TextField } from '../../components/TextField';
+import { getBookName } from '../../i18n/describeReading';
+import { sizes, spacing } from '../../theme';
+
+const BOOKS = ['quran', 'cevsen', 'hizb'];
+const MAX_SEARCH_LENGTH = 100;
+
+export function DiscoverFilters({ searchText, book, onSearchTextChange, onBookChange }) {
+  const { t } = useTranslation('organiser');
+  const bookOptions = [
+    { value: undefined, label: t('discover.allBooks') },
+    ...BOOKS.map((value) => ({ value, label: getBookName(t, value) })),
+  ];
+
+  return (
+    <View style={styles.filters}>
+      <View style={styles.field}>
+        <TextField
+          label={t('discover.search')}
+          isLabelHidden
+          placeholder={t('discover.search')}
+          icon="search-outline"
+          value={searchText}
+          onChangeText={onSearchTextChange}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          trailing={
+            searchText !== '' && (
+              <IconButton
+                icon="close-circle"
+                color="textMuted"
+                label={t('discover.clearSearch')}
+                onPress={() => onSearchTextChange('')}
+              />
+            )
+          }
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.field}
+      >
+        <ChipGroup
+          label={t('discover.bookFilter')}
+          options={bookOptions}
+          value={book}
+          onChange={onBookChange}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  field: { paddingHorizontal: spacing.lg },
+});
