@@ -30,6 +30,9 @@ import type {
   CreateUserData,
   CreateUserErrors,
   CreateUserResponses,
+  DeleteCounterData,
+  DeleteCounterErrors,
+  DeleteCounterResponses,
   DeleteCurrentUserData,
   DeleteCurrentUserErrors,
   DeleteCurrentUserResponses,
@@ -54,6 +57,9 @@ import type {
   GetHealthData,
   GetHealthErrors,
   GetHealthResponses,
+  ListCountersData,
+  ListCountersErrors,
+  ListCountersResponses,
   ListGroupsData,
   ListGroupsErrors,
   ListGroupsResponses,
@@ -63,6 +69,9 @@ import type {
   ListPlansData,
   ListPlansErrors,
   ListPlansResponses,
+  ListPositionsData,
+  ListPositionsErrors,
+  ListPositionsResponses,
   MarkHizbDayData,
   MarkHizbDayErrors,
   MarkHizbDayResponses,
@@ -81,6 +90,12 @@ import type {
   ReplaceInviteCodeData,
   ReplaceInviteCodeErrors,
   ReplaceInviteCodeResponses,
+  SaveCounterData,
+  SaveCounterErrors,
+  SaveCounterResponses,
+  SavePositionData,
+  SavePositionErrors,
+  SavePositionResponses,
   UndoPartReadData,
   UndoPartReadErrors,
   UndoPartReadResponses,
@@ -336,6 +351,44 @@ export declare const markHizbDay: <ThrowOnError extends boolean = false>(
 export declare const changeHizbPlan: <ThrowOnError extends boolean = false>(
   options: Options<ChangeHizbPlanData, ThrowOnError>,
 ) => import('./client').RequestResult<ChangeHizbPlanResponses, ChangeHizbPlanErrors, ThrowOnError>;
+/**
+ * List Positions
+ *
+ * The caller's position in each book, newest first.
+ */
+export declare const listPositions: <ThrowOnError extends boolean = false>(
+  options?: Options<ListPositionsData, ThrowOnError>,
+) => import('./client').RequestResult<ListPositionsResponses, ListPositionsErrors, ThrowOnError>;
+/**
+ * Save Position
+ *
+ * The newest `updatedAt` wins, and one in the future counts as now.
+ */
+export declare const savePosition: <ThrowOnError extends boolean = false>(
+  options: Options<SavePositionData, ThrowOnError>,
+) => import('./client').RequestResult<SavePositionResponses, SavePositionErrors, ThrowOnError>;
+/**
+ * List Counters
+ */
+export declare const listCounters: <ThrowOnError extends boolean = false>(
+  options?: Options<ListCountersData, ThrowOnError>,
+) => import('./client').RequestResult<ListCountersResponses, ListCountersErrors, ThrowOnError>;
+/**
+ * Delete Counter
+ *
+ * Also succeeds when the counter does not exist.
+ */
+export declare const deleteCounter: <ThrowOnError extends boolean = false>(
+  options: Options<DeleteCounterData, ThrowOnError>,
+) => import('./client').RequestResult<DeleteCounterResponses, DeleteCounterErrors, ThrowOnError>;
+/**
+ * Save Counter
+ *
+ * `count` is absolute, and the last write wins.
+ */
+export declare const saveCounter: <ThrowOnError extends boolean = false>(
+  options: Options<SaveCounterData, ThrowOnError>,
+) => import('./client').RequestResult<SaveCounterResponses, SaveCounterErrors, ThrowOnError>;
 /**
  * Create Live Session
  *

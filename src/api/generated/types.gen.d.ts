@@ -38,6 +38,36 @@ export type CodePreview = {
   liveSession: LiveSessionPreview | null;
 };
 /**
+ * CounterPublic
+ */
+export type CounterPublic = {
+  /**
+   * Passageid
+   */
+  passageId: string;
+  /**
+   * Count
+   */
+  count: number;
+  /**
+   * Target
+   */
+  target: number;
+};
+/**
+ * CounterUpdate
+ */
+export type CounterUpdate = {
+  /**
+   * Count
+   */
+  count: number;
+  /**
+   * Target
+   */
+  target: number;
+};
+/**
  * DayStatus
  */
 export type DayStatus = 'due' | 'read' | 'missed';
@@ -614,6 +644,33 @@ export type PlanPublic = {
    * Segments
    */
   segments: Array<SegmentPublic>;
+};
+/**
+ * PositionPublic
+ */
+export type PositionPublic = {
+  book: Book;
+  /**
+   * Refid
+   */
+  refId: string;
+  /**
+   * Updatedat
+   */
+  updatedAt: string;
+};
+/**
+ * PositionUpdate
+ */
+export type PositionUpdate = {
+  /**
+   * Refid
+   */
+  refId: string;
+  /**
+   * Updatedat
+   */
+  updatedAt: string;
 };
 /**
  * RoundCreate
@@ -1588,6 +1645,122 @@ export type ChangeHizbPlanResponses = {
   204: void;
 };
 export type ChangeHizbPlanResponse = ChangeHizbPlanResponses[keyof ChangeHizbPlanResponses];
+export type ListPositionsData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/api/positions';
+};
+export type ListPositionsErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ListPositionsError = ListPositionsErrors[keyof ListPositionsErrors];
+export type ListPositionsResponses = {
+  /**
+   * Response Listpositions
+   *
+   * Successful Response
+   */
+  200: Array<PositionPublic>;
+};
+export type ListPositionsResponse = ListPositionsResponses[keyof ListPositionsResponses];
+export type SavePositionData = {
+  body: PositionUpdate;
+  path: {
+    book: Book;
+  };
+  query?: never;
+  url: '/api/positions/{book}';
+};
+export type SavePositionErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type SavePositionError = SavePositionErrors[keyof SavePositionErrors];
+export type SavePositionResponses = {
+  /**
+   * Successful Response
+   */
+  200: PositionPublic;
+};
+export type SavePositionResponse = SavePositionResponses[keyof SavePositionResponses];
+export type ListCountersData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/api/counters';
+};
+export type ListCountersErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ListCountersError = ListCountersErrors[keyof ListCountersErrors];
+export type ListCountersResponses = {
+  /**
+   * Response Listcounters
+   *
+   * Successful Response
+   */
+  200: Array<CounterPublic>;
+};
+export type ListCountersResponse = ListCountersResponses[keyof ListCountersResponses];
+export type DeleteCounterData = {
+  body?: never;
+  path: {
+    /**
+     * Passageid
+     */
+    passageId: string;
+  };
+  query?: never;
+  url: '/api/counters/{passageId}';
+};
+export type DeleteCounterErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type DeleteCounterError = DeleteCounterErrors[keyof DeleteCounterErrors];
+export type DeleteCounterResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type DeleteCounterResponse = DeleteCounterResponses[keyof DeleteCounterResponses];
+export type SaveCounterData = {
+  body: CounterUpdate;
+  path: {
+    /**
+     * Passageid
+     */
+    passageId: string;
+  };
+  query?: never;
+  url: '/api/counters/{passageId}';
+};
+export type SaveCounterErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type SaveCounterError = SaveCounterErrors[keyof SaveCounterErrors];
+export type SaveCounterResponses = {
+  /**
+   * Successful Response
+   */
+  200: CounterPublic;
+};
+export type SaveCounterResponse = SaveCounterResponses[keyof SaveCounterResponses];
 export type CreateLiveSessionData = {
   body: LiveSessionCreate;
   path?: never;
