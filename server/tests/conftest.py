@@ -12,7 +12,7 @@ from fastapi.testclient import TestClient
 from halka.rate_limits import get_memory_limiter, get_shared_limiter
 from halka.settings import Settings, get_settings
 from tests.databases import Database, create_migrated_database
-from tests.factories import ApiUser
+from tests.factories import ApiUser, Json, create_group, create_member, create_user
 from tests.servers import ServerProcess, StartServer, run_server
 from tests.sockets import ConnectSocket, SocketClient, open_socket
 
@@ -96,3 +96,20 @@ async def connect_socket() -> AsyncIterator[ConnectSocket]:
             return await stack.enter_async_context(open_socket(url, user.token))
 
         yield connect
+
+
+@pytest.fixture
+def admin(client: TestClient) -> ApiUser:
+    return create_user(client)
+
+
+@pytest.fixture
+def group(admin: ApiUser) -> Json:
+    """A private Qur'an group of `admin`."""
+    return create_group(admin)
+
+
+@pytest.fixture
+def member(client: TestClient, group: Json) -> ApiUser:
+    """The second member of `group`."""
+    return create_member(client, group)

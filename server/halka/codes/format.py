@@ -14,7 +14,8 @@ LOOKALIKES = str.maketrans("OIİL", "0111")
 SEPARATORS = re.compile(r"[\s\-\u2010-\u2015\u2212\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
 LINKED_JOIN_CODE = re.compile(r"/j/(\w{6})(?!\w)", re.IGNORECASE)
 DASHED_RECOVERY_CODE = re.compile(r"(?<!\w)\w{4}(?:-\w{4}){4}(?!\w)")
-SPACED_RECOVERY_CODE = re.compile(r"(?:^|:)\s?(\w{4}(?: \w{4}){4})\.?\s?$", re.MULTILINE)
+# Upper case only, because five four-letter words in a message would otherwise be a code.
+SPACED_RECOVERY_CODE = re.compile(r"(?<!\w)[0-9A-Z]{4}(?: ?[0-9A-Z]{4}){4}(?!\w)")
 
 
 def generate_code(length: int) -> str:
