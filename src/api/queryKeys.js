@@ -5,3 +5,8 @@ export const groupKeys = {
   codePreview: (code) => ['codePreview', code],
   publicPreview: (groupId) => ['publicGroupPreview', groupId],
 };
+
+export const planKeys = {
+  list: () => ['plans'],
+  hizbProgress: () => ['hizbProgress'],
+};

@@ -1,6 +1,8 @@
 import { applyHizbMark } from '../utils/planUpdates';
 import { createPlanSegments } from '../utils/planSegments';
 
+export const READ_AT = '2027-01-10T17:00:00.000Z';
+
 export function buildPlan({ book = 'quran', days = 30, startDate, readDays = [] }) {
   const segments = createPlanSegments(book, days).map((segment) => ({
     ...segment,
@@ -12,7 +14,8 @@ export function buildPlan({ book = 'quran', days = 30, startDate, readDays = [] 
 export function buildHizbProgress({ planDays = 7, startDate, readDates = [] }) {
   const groupId = 'group-1';
   const [progress] = readDates.reduce(
-    (progressList, date) => applyHizbMark(progressList, { groupId, date, planDays, isRead: true }),
+    (progressList, date) =>
+      applyHizbMark(progressList, { groupId, date, planDays, readAt: READ_AT }),
     [{ groupId, planDays, startDate, marks: [] }],
   );
   return progress;

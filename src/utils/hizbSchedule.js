@@ -18,6 +18,7 @@ function createDay(groupId, { date, dayIndex, planDays, status }, today) {
   return {
     date,
     dayNumber: dayIndex,
+    planDays,
     status: getDayStatus({ date, isRead: status === 'read' }, today),
     reading: getHizbReading(planDays, dayIndex),
     source: { type: 'hizb', groupId, date },
@@ -83,8 +84,12 @@ export function createHizbSchedule(progress, today) {
 /** Returns the latest day that `member` has read in their current cycle, or 0. */
 export function getDayReached({ planDays, startDate, readDates }, today) {
   const { firstDate } = getCurrentCycle({ planDays, startDate }, today);
-  const dates = listCalendarDates(firstDate, planDays);
-  return Math.max(0, ...readDates.map((date) => dates.indexOf(date) + 1));
+  const endDate = addCalendarDays(firstDate, planDays);
+  const latestDate = readDates
+    .filter((date) => date >= firstDate && date < endDate)
+    .sort()
+    .pop();
+  return latestDate ? countDaysBetween(firstDate, latestDate) + 1 : 0;
 }
 
 /** Returns the mean of `dayReached / planDays` over `members` as a percentage, rounded down. */
@@ -97,4 +102,26 @@ export function getGroupPercentage(members) {
     0,
   );
   return Math.floor((total * 100) / (scale * members.length));
+}
+
+/**
+ * Adds `planDays`, `dayReached` and `isOwn` to a board's members: the viewer first, then the rest
+ * in join order. The viewer's row comes from their `progress`, which includes queued marks.
+ */
+export function listMemberProgress(members, { userId, progress }, today) {
+  function getPlan(member) {
+    if (member.userId === userId && progress) {
+      const readMarks = progress.marks.filter((mark) => mark.status === 'read');
+      return { ...progress, readDates: readMarks.map((mark) => mark.date) };
+    }
+    const { hizbPlanDays, hizbStartDate, hizbReadDates } = member;
+    return { planDays: hizbPlanDays, startDate: hizbStartDate, readDates: hizbReadDates };
+  }
+  return members
+    .map((member) => {
+      const plan = getPlan(member);
+      const isOwn = member.userId === userId;
+      return { ...member, isOwn, planDays: plan.planDays, dayReached: getDayReached(plan, today) };
+    })
+    .sort((left, right) => right.isOwn - left.isOwn || left.turnOrder - right.turnOrder);
 }

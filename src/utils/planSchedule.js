@@ -5,6 +5,7 @@ import { getSegmentReading } from './planSegments';
  * @typedef {object} PlanDay
  * @property {string} date
  * @property {number} dayNumber 1-based, within the plan or its cycle
+ * @property {number} planDays the length of the plan that the day belongs to
  * @property {'read'|'missed'|'due'|'upcoming'} status
  * @property {object} reading
  * @property {object} source the Reader's `source` route parameter for this day
@@ -33,6 +34,7 @@ export function createSoloSchedule(plan, today) {
     return {
       date,
       dayNumber: segment.day,
+      planDays: plan.days,
       status: getDayStatus({ date, isRead: segment.status === 'read' }, today),
       reading: getSegmentReading(plan.book, segment),
       source: { type: 'plan', planId: plan.id, day: segment.day },
@@ -49,7 +51,7 @@ export function createSoloSchedule(plan, today) {
   };
 }
 
-/** Returns the day to offer next: today's, else the oldest missed one, else the next unread one. */
+/** Returns the day to offer next: today's, else the next unread one, else the oldest missed one. */
 export function selectDayToRead({ currentDay, missedDays, nextDay }) {
-  return currentDay?.status === 'due' ? currentDay : (missedDays[0] ?? nextDay);
+  return currentDay?.status === 'due' ? currentDay : (nextDay ?? missedDays[0] ?? null);
 }

@@ -21,12 +21,12 @@ export function applySegmentMark(plans, { planId, day, isRead }) {
   );
 }
 
-export function applyHizbMark(progressList, { groupId, date, planDays, isRead }) {
+export function applyHizbMark(progressList, { groupId, date, planDays, readAt }) {
   return progressList.map((progress) => {
     const mark = progress.groupId === groupId ? findHizbMark(progress, date) : null;
     if (mark?.planDays !== planDays) return progress;
     const marks = progress.marks.filter((other) => other.date !== date);
-    if (isRead) marks.push({ ...mark, status: 'read' });
+    if (readAt) marks.push({ ...mark, status: 'read' });
     else if (date < progress.startDate) marks.push({ ...mark, status: 'missed' });
     return { ...progress, marks };
   });

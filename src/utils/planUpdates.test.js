@@ -1,4 +1,4 @@
-import { buildHizbProgress, buildPlan } from '../testing/planFixtures';
+import { buildHizbProgress, buildPlan, READ_AT } from '../testing/planFixtures';
 import { createHizbSchedule } from './hizbSchedule';
 import { addPlan, applyHizbMark, applyHizbPlanChange, applySegmentMark } from './planUpdates';
 
@@ -24,7 +24,12 @@ describe('after a change from 7 to 32 days on the third day', () => {
     change,
   );
   const markDay = (progressList, date, isRead) =>
-    applyHizbMark(progressList, { groupId: 'group-1', date, planDays: 7, isRead });
+    applyHizbMark(progressList, {
+      groupId: 'group-1',
+      date,
+      planDays: 7,
+      readAt: isRead ? READ_AT : null,
+    });
 
   test('the missed day keeps the portions of the previous plan', () => {
     expect(createHizbSchedule(changedList[0], today).missedDays).toMatchObject([

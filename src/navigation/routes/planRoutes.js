@@ -1,1 +1,7 @@
-export const planRoutes = {};
+import { PlanScreen } from '../../screens/plan/PlanScreen';
+import { PlanSetupScreen } from '../../screens/planSetup/PlanSetupScreen';
+
+export const planRoutes = {
+  PlanSetup: { component: PlanSetupScreen },
+  Plan: { component: PlanScreen },
+};

@@ -1,0 +1,27 @@
+import { format, parseISO } from 'date-fns';
+import { enGB } from 'date-fns/locale/en-GB';
+import { nl } from 'date-fns/locale/nl';
+import { tr } from 'date-fns/locale/tr';
+
+const LOCALES = { tr, en: enGB, nl };
+
+function formatWith(language, date, pattern) {
+  return format(parseISO(date), pattern, { locale: LOCALES[language] });
+}
+
+/** Returns "10 January", with the year if `date` is not in the year of `today`. */
+export function formatCalendarDate(language, date, today) {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatWith(language, date, isCurrentYear ? 'd MMMM' : 'd MMMM y');
+}
+
+export function formatMonth(language, date) {
+  return formatWith(language, date, 'LLLL y');
+}
+
+/** Lists the short weekday names from Monday. */
+export function listWeekdayNames(language) {
+  return [1, 2, 3, 4, 5, 6, 0].map((weekday) =>
+    LOCALES[language].localize.day(weekday, { width: 'short' }),
+  );
+}

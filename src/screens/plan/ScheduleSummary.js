@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/ProgressRing';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
+
+const RING_SIZE = 112;
+const MIN_TEXT_WIDTH = 150;
+
+/** A percentage in a ring, beside `title` and `facts`, each `{ icon, text, color }`. */
+export function ScheduleSummary({ dotColors, percentage, title, facts }) {
+  const { t } = useTranslation();
+  return (
+    <Card accessible style={styles.card}>
+      <ProgressRing dotColors={dotColors} size={RING_SIZE}>
+        <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {t('percentage', { value: percentage })}
+        </AppText>
+      </ProgressRing>
+      <View style={styles.texts}>
+        <AppText variant="figure">{title}</AppText>
+        {facts.map(({ icon, text, color = 'primary' }) => (
+          <View key={icon} style={styles.fact}>
+            <Icon name={icon} color={color} size={sizes.iconSmall} />
+            <AppText color="textMuted" style={styles.factText}>
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  texts: { flex: 1, minWidth: MIN_TEXT_WIDTH, gap: spacing.xs },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  factText: { flex: 1 },
+});
