@@ -69,5 +69,5 @@ export async function startServer({ variables, ...settings }) {
     await stop();
     throw new Error(`The server did not answer at ${apiUrl}/health.`);
   }
-  return { apiUrl, stop };
+  return { apiUrl, pid: serverProcess.pid, stop };
 }

@@ -33,6 +33,7 @@ async function requestMicrophonePermission() {
 /** Creates the object that `useAudioStream` wraps, since a service cannot call a hook. */
 async function openMicrophone({ onBuffer }) {
   // Only with 'float32' does iOS deliver the requested encoding when it has no converter.
+  // eslint-disable-next-line import/namespace -- the rule cannot see a native module's members
   const stream = new AudioModule.AudioStream({
     sampleRate: SAMPLE_RATE,
     channels: 1,

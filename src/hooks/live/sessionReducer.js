@@ -28,7 +28,7 @@ function applyAcknowledgement(state, { ok, code, session, presence }) {
   if (code === 'code_not_found') {
     return { ...state, status: state.joinCount > 0 ? 'ended' : 'notFound' };
   }
-  if (!ok) return { ...state, error: { code } };
+  if (!ok) return state.status === 'joined' ? state : { ...state, error: { code } };
   return {
     ...state,
     ...presence,

@@ -4,7 +4,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { initialSessionState, isFinished, reduceSession } from './sessionReducer';
 
 const SESSION_EVENTS = ['session:page', 'session:microphone', 'session:presence', 'session:end'];
-export const JOIN_RETRY_DELAY_MS = 5000;
+const JOIN_RETRY_DELAY_MS = 5000;
 
 /**
  * Stays in the session `code` as 'host' or 'listener' while mounted, and returns its state (see
@@ -39,11 +39,13 @@ export function useSessionRoom(code, role) {
     return () => cleanups.forEach((cleanup) => cleanup());
   }, [realtime, code, role, hasFinished]);
 
+  // While the socket cannot connect, the retry also turns the wait into an error with a cause.
+  const isAwaitingJoin = !hasFinished && (state.status === 'connecting' || state.error !== null);
   useEffect(() => {
-    if (!state.error || hasFinished) return undefined;
+    if (!isAwaitingJoin) return undefined;
     const timer = setTimeout(retryJoin, JOIN_RETRY_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [state.error, hasFinished, retryJoin]);
+  }, [isAwaitingJoin, state.error, retryJoin]);
 
   return { ...state, retryJoin };
 }

@@ -1,1 +1,3 @@
-export const liveRoutes = {};
+import { ListenScreen } from '../../screens/live/ListenScreen';
+
+export const liveRoutes = { Listen: { component: ListenScreen } };

@@ -5,9 +5,8 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { CodeCard } from '../../components/CodeCard';
 import { useCopyText } from '../../hooks/useCopyText';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showErrorToast } from '../../i18n/showErrorToast';
 import { useServices } from '../../runtime/RuntimeContext';
-import { showToast } from '../../store/useToastStore';
 
 /** The session's code, link and QR image, with the ways to pass them on. */
 export function SessionInvite({ session: { code, url }, onDone }) {
@@ -19,7 +18,7 @@ export function SessionInvite({ session: { code, url }, onDone }) {
     try {
       await sharing.shareText(t('invite.message', { code, url }));
     } catch (error) {
-      showToast({ message: getErrorMessage(t, error) });
+      showErrorToast(t, error);
     }
   }
 
