@@ -52,7 +52,7 @@ export const TEXT_SOURCES = {
     ),
     createMeaningSource(
       'meaningNl',
-      'Rowwad Translation Center · QuranEnc.com',
+      'Dutch Islamic Center, Rowwad Translation Center · QuranEnc.com',
       '2.0.10',
       'dutch_center.json',
     ),
