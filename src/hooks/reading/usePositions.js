@@ -8,16 +8,12 @@ import { usePendingWrites } from '../usePendingWrites';
 export function usePositions() {
   const { api } = useRuntime();
   const writes = usePendingWrites(POSITION_KIND);
-  const {
-    data = [],
-    isFetching,
-    isLoading,
-  } = useQuery({
+  const { data = [], isFetching } = useQuery({
     queryKey: readingKeys.positions(),
     queryFn: () => api.listPositions(),
   });
   // A queued write replaces the earlier ones of its book even if the clock has moved back since.
   const queuedPositions = new Map(writes.map(({ payload }) => [payload.book, payload]));
   const positions = selectNewestPositions([...queuedPositions.values(), ...data]);
-  return { positions, isFetching, isLoading };
+  return { positions, isFetching };
 }

@@ -1,4 +1,4 @@
-import { Fragment, memo, useMemo } from 'react';
+import { Fragment, memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -30,6 +30,7 @@ export const ReaderPage = memo(function ReaderPage({
   pageId,
   height,
   visibleRatio,
+  initialVerseKey,
   highlightedVerseKey,
   onVersePress,
   onShowMeaning,
@@ -42,14 +43,17 @@ export const ReaderPage = memo(function ReaderPage({
   const isRunOn = rows[0]?.script === 'quran' && !isTranslationShown;
   const hasCounter = (row) => findCounter(counters, row) !== null;
   const blocks = groupRowsIntoBlocks(rows, { isRunOn, hasCounter });
-  const highlightedBlock = blocks.find((block) =>
-    block.some(({ key }) => key === highlightedVerseKey),
-  );
+
+  // After the first highlight, clearing it must not scroll back to `initialVerseKey`.
+  const [hasHighlighted, setHasHighlighted] = useState(false);
+  if (highlightedVerseKey && !hasHighlighted) setHasHighlighted(true);
+  const scrollVerseKey = hasHighlighted ? highlightedVerseKey : initialVerseKey;
+  const scrollBlock = blocks.find((block) => block.some(({ key }) => key === scrollVerseKey));
   const { scrollViewProps, contentRef, blockRef } = useScrollToVerse({
-    verseKey: highlightedVerseKey,
-    blockRows: highlightedBlock,
+    verseKey: scrollVerseKey,
+    blockRows: scrollBlock,
     viewportHeight: height,
-    visibleRatio,
+    visibleRatio: hasHighlighted ? visibleRatio : 0,
   });
 
   const showMeaning = (verseKey) => onShowMeaning({ pageId, verseKey });
@@ -61,7 +65,7 @@ export const ReaderPage = memo(function ReaderPage({
       <Fragment key={firstRow.key}>
         {firstRow.juzStart && <JuzStartMark juz={firstRow.juzStart} />}
         {firstRow.suraStart && <SuraHeading suraStart={firstRow.suraStart} />}
-        <View ref={block === highlightedBlock ? blockRef : undefined} collapsable={false}>
+        <View ref={block === scrollBlock ? blockRef : undefined} collapsable={false}>
           {isRunOn ? (
             <VerseParagraph
               rows={block}
@@ -74,7 +78,7 @@ export const ReaderPage = memo(function ReaderPage({
             <VerseRow
               row={firstRow}
               isTranslationShown={isTranslationShown}
-              isHighlighted={block === highlightedBlock}
+              isHighlighted={firstRow.key === highlightedVerseKey}
               onVersePress={onVersePress}
               onShowMeaning={showMeaning}
             />

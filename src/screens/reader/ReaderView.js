@@ -27,11 +27,13 @@ function getHeaderTitles(t, book, pageId) {
 /**
  * Shows `reading` at `pageId`: header, pager, page controls, text options and meaning sheet. It
  * saves no position. `notice` sits above the pages and `footer` below the page controls.
+ * The page scrolls to `highlightedVerseKey`, and to `initialVerseKey` without highlighting it.
  */
 export function ReaderView({
   reading,
   pageId,
   onPageChange,
+  initialVerseKey,
   highlightedVerseKey,
   onVersePress,
   headerActions,
@@ -100,6 +102,7 @@ export function ReaderView({
         pageIds={pageIds}
         pageIndex={pageIndex}
         onPageIndexChange={changePageIndex}
+        initialVerseKey={initialVerseKey}
         highlightedVerseKey={meaningVerse?.verseKey ?? highlightedVerseKey}
         visibleRatio={meaningVerse ? VISIBLE_RATIO_ABOVE_SHEET : VISIBLE_RATIO}
         onVersePress={onVersePress}

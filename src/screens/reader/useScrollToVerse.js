@@ -4,6 +4,8 @@ import { getTextFractionBefore } from './pageBlocks';
 
 // The offset of a verse is an estimate, so the scroll stops this many points above it.
 const TOP_MARGIN = 64;
+// Above a sura's first verse, it also shows the frame and the basmala.
+const SURA_TOP_MARGIN = 170;
 
 /**
  * Scrolls a page when the start of the verse `verseKey` is outside the top `visibleRatio` of its
@@ -16,6 +18,7 @@ export function useScrollToVerse({ verseKey, blockRows, viewportHeight, visibleR
   const blockRef = useRef(null);
   const scrollOffsetRef = useRef(0);
   const textFraction = blockRows ? getTextFractionBefore(blockRows, verseKey) : null;
+  const topMargin = textFraction === 0 && blockRows[0].suraStart ? SURA_TOP_MARGIN : TOP_MARGIN;
 
   const scrollToVerse = useCallback(() => {
     if (!verseKey || textFraction === null || !viewportHeight) return;
@@ -23,9 +26,9 @@ export function useScrollToVerse({ verseKey, blockRows, viewportHeight, visibleR
       const verseOffset = top + textFraction * height;
       const distance = verseOffset - scrollOffsetRef.current;
       if (distance >= 0 && distance <= viewportHeight * visibleRatio) return;
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, verseOffset - TOP_MARGIN) });
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, verseOffset - topMargin) });
     });
-  }, [verseKey, textFraction, viewportHeight, visibleRatio]);
+  }, [verseKey, textFraction, topMargin, viewportHeight, visibleRatio]);
 
   useEffect(scrollToVerse, [scrollToVerse]);
 

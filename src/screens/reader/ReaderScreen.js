@@ -1,0 +1,73 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TipCard } from '../../components/TipCard';
+import { loadPage } from '../../data/pages';
+import { useReadingPosition } from '../../hooks/reading/useReadingPosition';
+import { spacing } from '../../theme';
+import { LiveHostBar } from '../live/LiveHostBar';
+import { LiveHostButton } from '../live/LiveHostButton';
+import { NextReadingButton } from './NextReadingButton';
+import { ReaderView } from './ReaderView';
+import { RoundFooter } from './RoundFooter';
+import { useErrorToast } from './useErrorToast';
+
+function SourceFooter({ source, reading, pageId }) {
+  const viaPrint = loadPage(pageId).printedCopy !== null;
+  switch (source.type) {
+    case 'round':
+      return (
+        <RoundFooter
+          groupId={source.groupId}
+          reading={reading}
+          pageId={pageId}
+          viaPrint={viaPrint}
+        />
+      );
+    default:
+      return <NextReadingButton reading={reading} pageId={pageId} />;
+  }
+}
+
+/** The route's params are `{ reading, source, startPageId?, verseKey? }`. */
+export function ReaderScreen({ route: { params } }) {
+  const { t } = useTranslation('reader');
+  const { reading, source, verseKey } = params;
+  const [pageId, setPageId] = useReadingPosition(params, useErrorToast());
+  const [highlightedVerseKey, setHighlightedVerseKey] = useState(
+    source.type === 'lookup' ? (verseKey ?? null) : null,
+  );
+
+  const toggleHighlight = useCallback(
+    (key) => setHighlightedVerseKey((currentKey) => (currentKey === key ? null : key)),
+    [],
+  );
+
+  return (
+    <ReaderView
+      reading={reading}
+      pageId={pageId}
+      onPageChange={setPageId}
+      initialVerseKey={verseKey}
+      highlightedVerseKey={highlightedVerseKey}
+      onVersePress={toggleHighlight}
+      headerActions={<LiveHostButton pageId={pageId} />}
+      notice={
+        <View style={styles.notice}>
+          <TipCard tipId="reader" message={t('tip')} />
+        </View>
+      }
+      footer={
+        <>
+          <LiveHostBar pageId={pageId} verseKey={highlightedVerseKey} />
+          <SourceFooter source={source} reading={reading} pageId={pageId} />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});
