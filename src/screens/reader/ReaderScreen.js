@@ -8,8 +8,9 @@ import { useReadingPosition } from '../../hooks/reading/useReadingPosition';
 import { spacing } from '../../theme';
 import { LiveHostBar } from '../live/LiveHostBar';
 import { LiveHostButton } from '../live/LiveHostButton';
-import { NextReadingButton } from './NextReadingButton';
+import { PlanReaderFooter } from '../plan/PlanReaderFooter';
 import { ReaderView } from './ReaderView';
+import { ReadOnButton } from './ReadOnButton';
 import { RoundFooter } from './RoundFooter';
 import { useErrorToast } from './useErrorToast';
 
@@ -25,8 +26,11 @@ function SourceFooter({ source, reading, pageId }) {
           viaPrint={viaPrint}
         />
       );
+    case 'plan':
+    case 'hizb':
+      return <PlanReaderFooter source={source} viaPrint={viaPrint} />;
     default:
-      return <NextReadingButton reading={reading} pageId={pageId} />;
+      return <ReadOnButton reading={reading} pageId={pageId} />;
   }
 }
 

@@ -17,7 +17,7 @@ function getFollowingPageId(pageId) {
 }
 
 /** On the last page of a reading outside a group or plan, continues through the book. */
-export function NextReadingButton({ reading, pageId }) {
+export function ReadOnButton({ reading, pageId }) {
   const { t } = useTranslation('reader');
   const navigation = useNavigation();
   const pageIds = listPageIds(reading);
