@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js', 'src/testing/**'];
+const TEST_FILES = ['**/*.test.js', 'src/**/testing/**'];
 
 /** Forbids the directories in `targets` to import from those in `sources`. */
 function forbidImports(targets, sources) {
@@ -27,6 +27,7 @@ module.exports = defineConfig([
     files: ['**/*.mjs', '**/*.config.js', 'scripts/**', 'e2e/**', 'benchmarks/**'],
     languageOptions: { globals: globals.node },
   },
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ['index.js', 'src/**'],

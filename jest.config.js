@@ -2,13 +2,19 @@ const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/dev/**/*.test.js'],
-  modulePathIgnorePatterns: ['<rootDir>/server'],
+  modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/.cache'],
   moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
   resolver: 'react-native-worklets/jest/resolver',
+  transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/src/testing/mockNativeModules.js',
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/src/testing/startTestServer.mjs',
+  globalTeardown: '<rootDir>/src/testing/stopTestServer.mjs',
+  testTimeout: 60000,
+};

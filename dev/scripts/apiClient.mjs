@@ -1,5 +1,7 @@
-/** Calls the HTTP API as a user, for the sample data and the end-to-end tests. */
+/** Calls the HTTP API as a user, for the sample data and the tests. */
 import { randomInt, randomUUID } from 'node:crypto';
+
+import axios from 'axios';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const RECOVERY_CODE_LENGTH = 20;
@@ -11,16 +13,14 @@ export function generateRecoveryCode() {
 
 /** Resolves to `{ status, body }` for any status. */
 export async function sendRequest({ apiUrl, token }, method, path, body) {
-  const response = await fetch(apiUrl + path, {
+  const response = await axios.request({
     method,
-    headers: {
-      'Content-Type': 'application/json',
-      ...(token && { Authorization: `Bearer ${token}` }),
-    },
-    body: JSON.stringify(body),
+    url: apiUrl + path,
+    data: body,
+    headers: token && { Authorization: `Bearer ${token}` },
+    validateStatus: null,
   });
-  const isJson = response.headers.get('Content-Type')?.includes('json') && response.status !== 204;
-  return { status: response.status, body: await (isJson ? response.json() : response.text()) };
+  return { status: response.status, body: response.data };
 }
 
 /** Resolves to the response body and throws for a status of 400 or more. */

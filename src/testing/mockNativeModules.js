@@ -8,3 +8,34 @@ jest.mock('expo-crypto', () => {
 });
 
 global.WebSocket = require('ws');
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
+
+jest.mock('expo-linking', () => ({
+  getInitialURL: jest.fn(async () => null),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
+
+jest.mock('expo-clipboard', () => {
+  let clipboardText = '';
+  return {
+    getStringAsync: async () => clipboardText,
+    setStringAsync: async (text) => {
+      clipboardText = text;
+      return true;
+    },
+  };
+});

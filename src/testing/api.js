@@ -1,0 +1,8 @@
+import { registerUser } from '../../dev/scripts/apiClient.mjs';
+
+export * from '../../dev/scripts/apiClient.mjs';
+
+/** Registers a user on the server that Jest started. */
+export function createUser(displayName, profile) {
+  return registerUser(process.env.TEST_API_URL, { displayName, ...profile });
+}

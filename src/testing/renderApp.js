@@ -1,0 +1,89 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import * as Network from 'expo-network';
+import { AppState } from 'react-native';
+
+import { createPreviewServices } from '../../dev/services';
+import { createStorageEntries } from '../../e2e/support/storageSeed.mjs';
+import { App } from '../App';
+import { clearPersistedStores } from '../store/createPersistedStore';
+import { hideToast } from '../store/useToastStore';
+
+configure({ asyncUtilTimeout: 15000 });
+
+// Server responses and socket events arrive outside act(), as they do on a phone.
+const logError = console.error;
+console.error = (message, ...values) => {
+  if (!String(message).includes('not wrapped in act')) logError(message, ...values);
+};
+
+afterEach(() => {
+  if (!screen.isDetached) screen.unmount();
+});
+
+function notifyListeners(addListenerMock, getListener, event) {
+  return act(async () => addListenerMock.mock.calls.forEach((call) => getListener(call)?.(event)));
+}
+
+async function resetDevice({ initialUrl, ...storageOptions }) {
+  hideToast();
+  await clearPersistedStores();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(
+    createStorageEntries(storageOptions).map(({ name, value }) => [name, value]),
+  );
+  [AppState.addEventListener, Linking.addEventListener, Network.addNetworkStateListener].forEach(
+    (mock) => mock.mockClear(),
+  );
+  Network.getNetworkStateAsync.mockResolvedValue({ isConnected: true });
+  Linking.getInitialURL.mockResolvedValue(initialUrl);
+}
+
+/**
+ * Renders the whole app against the real server, with the stand-ins of dev/services.
+ * With `user` the phone is onboarded. `route` is `[name, params]`, and `services` overrides stand-ins.
+ */
+export async function renderApp({
+  user,
+  route,
+  language = 'en',
+  showTips = false,
+  storage,
+  initialUrl = null,
+  permissions,
+  services: serviceOverrides,
+} = {}) {
+  await resetDevice({ user, language, showTips, storage, initialUrl });
+  const services = {
+    ...createPreviewServices({ apiUrl: process.env.TEST_API_URL, permissions }),
+    ...serviceOverrides,
+  };
+  const navigationRef = createNavigationContainerRef();
+  const navigate = (...target) => act(async () => navigationRef.navigate(...target));
+
+  render(<App services={services} navigationRef={navigationRef} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  if (route) await navigate(...route);
+
+  return {
+    services,
+    navigate,
+    getRoute: () => navigationRef.getCurrentRoute(),
+    openLink: (url) =>
+      notifyListeners(Linking.addEventListener, ([, listener]) => listener, { url }),
+    setAppState: (state) =>
+      notifyListeners(
+        AppState.addEventListener,
+        ([type, listener]) => (type === 'change' ? listener : null),
+        state,
+      ),
+    setConnected(isConnected) {
+      Network.getNetworkStateAsync.mockResolvedValue({ isConnected });
+      return notifyListeners(Network.addNetworkStateListener, ([listener]) => listener, {
+        isConnected,
+      });
+    },
+  };
+}

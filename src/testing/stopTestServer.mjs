@@ -1,0 +1,6 @@
+import { dropDatabase } from '../../dev/scripts/database.mjs';
+
+export default async function stopTestServer() {
+  await globalThis.testServer.stop();
+  dropDatabase(globalThis.testServer.databaseUrl);
+}
