@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch() {
+    SplashScreen.hide();
   }
 
   render() {

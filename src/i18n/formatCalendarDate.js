@@ -25,3 +25,8 @@ export function listWeekdayNames(language) {
     LOCALES[language].localize.day(weekday, { width: 'short' }),
   );
 }
+
+/** Returns "Sunday 10 January", in the word order of `language`. */
+export function formatDateWithWeekday(language, date) {
+  return formatWith(language, date, language === 'tr' ? 'd MMMM EEEE' : 'EEEE d MMMM');
+}

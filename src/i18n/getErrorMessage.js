@@ -8,5 +8,7 @@ export function getErrorMessage(t, error) {
 }
 
 export function isConnectionError(error) {
-  return ['network_unreachable', 'timeout', 'needs_connection'].includes(error?.code);
+  return ['network_unreachable', 'timeout', 'needs_connection', 'service_unavailable'].includes(
+    error?.code,
+  );
 }

@@ -4,8 +4,8 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { removeGroupFromList } from '../../sync/groupCache';
 import { useIdentity } from '../useIdentity';
 
-/** Takes `{ groupId }`. */
-export function useLeaveGroupMutation() {
+/** Takes `{ groupId }`. `onLeft` runs even if losing the board has unmounted the caller. */
+export function useLeaveGroupMutation({ onLeft } = {}) {
   const { api, queryClient, queue } = useRuntime();
   const { userId } = useIdentity();
   return useMutation({
@@ -14,6 +14,9 @@ export function useLeaveGroupMutation() {
       await queue.flush();
       await api.deleteMembership({ path: { groupId, userId } });
     },
-    onSuccess: (_data, { groupId }) => removeGroupFromList(queryClient, groupId),
+    onSuccess(_data, { groupId }) {
+      removeGroupFromList(queryClient, groupId);
+      onLeft?.();
+    },
   });
 }

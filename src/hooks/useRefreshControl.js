@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { useTheme } from '../theme';
+
+/** Returns a pull-to-refresh control that spins until `refresh()` settles. */
+export function useRefreshControl(refresh) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh() {
+    setIsRefreshing(true);
+    refresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useDisplayNameForm } from '../../hooks/account/useDisplayNameForm';
+import { useSetDisplayNameMutation } from '../../hooks/account/useSetDisplayNameMutation';
+import { useJoinGroupMutation } from '../../hooks/groups/useJoinGroupMutation';
+import { useIdentity } from '../../hooks/useIdentity';
+import { useToday } from '../../hooks/useToday';
+
+/** The choices made while joining `group`, by `inviteCode` or else by its id. */
+export function useJoinForm({ group, inviteCode }) {
+  const navigation = useNavigation();
+  const { displayName: storedName } = useIdentity();
+  const [isNameOffered] = useState(storedName === '');
+  const today = useToday();
+  const [hizbPlan, setHizbPlan] = useState({ hizbPlanDays: 32, hizbStartDate: today });
+  const { control, handleSubmit } = useDisplayNameForm();
+  const { mutate: setDisplayName } = useSetDisplayNameMutation();
+  const { mutate: joinGroup, isPending, error, reset } = useJoinGroupMutation();
+
+  function openBoard() {
+    navigation.reset({
+      index: 1,
+      routes: [navigation.getState().routes[0], { name: 'Board', params: { groupId: group.id } }],
+    });
+  }
+
+  const submit = handleSubmit(({ displayName }) => {
+    if (displayName !== storedName) setDisplayName(displayName);
+    const target = inviteCode ? { inviteCode } : { groupId: group.id };
+    joinGroup({ ...target, ...(group.book === 'hizb' && hizbPlan) }, { onSuccess: openBoard });
+  });
+
+  return {
+    control,
+    isNameOffered,
+    hizbPlan,
+    setHizbPlan,
+    submit,
+    openBoard,
+    isPending,
+    error,
+    reset,
+  };
+}
