@@ -30,8 +30,10 @@ async function runTests(signal) {
       ...(options.name ? [`--test-name-pattern=${options.name}`] : []),
       ...(filePaths.length > 0 ? filePaths : listTestFiles()),
     ],
-    { stdio: 'inherit' },
+    { stdio: ['ignore', 'pipe', 'inherit'] },
   );
+  // Node's test runner hangs when its own stdout is closed, as by `| head`.
+  testProcess.stdout.pipe(process.stdout);
   signal.addEventListener('abort', () => testProcess.kill());
   const [exitCode] = await once(testProcess, 'exit');
   process.exitCode = exitCode ?? 1;

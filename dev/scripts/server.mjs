@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { setTimeout } from 'node:timers/promises';
 
 import { findFreePort, LOOPBACK_ADDRESS } from './network.mjs';
@@ -8,6 +9,7 @@ import { PYTHON_PATH, SERVER_DIRECTORY } from './paths.mjs';
 const DEVELOPMENT_JWT_SECRET = 'development-only-secret-never-used-in-a-deployment';
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 200;
+const INFO_LOG_PATTERN = /^\S+ \S+ INFO /;
 
 /** Returns the server's settings as environment variables. `previewUrls` are allowed by CORS. */
 export function createServerVariables({
@@ -34,7 +36,10 @@ export async function waitForUrl(url, isRunning) {
   return false;
 }
 
-/** Starts the real server on a free loopback port. `variables` override its settings. */
+/**
+ * Starts the real server on a free loopback port and prints only its warnings and errors.
+ * `variables` override its settings.
+ */
 export async function startServer({ variables, ...settings }) {
   const port = await findFreePort();
   const apiUrl = `http://${LOOPBACK_ADDRESS}:${port}`;
@@ -56,9 +61,12 @@ export async function startServer({ variables, ...settings }) {
         ...createServerVariables({ publicUrl: apiUrl, ...settings }),
         ...variables,
       },
-      stdio: ['ignore', 'ignore', 'inherit'],
+      stdio: ['ignore', 'ignore', 'pipe'],
     },
   );
+  createInterface(serverProcess.stderr).on('line', (line) => {
+    if (!INFO_LOG_PATTERN.test(line)) process.stderr.write(`${line}\n`);
+  });
   const exited = once(serverProcess, 'exit');
   const stop = async () => {
     serverProcess.kill('SIGKILL');

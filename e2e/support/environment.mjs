@@ -20,13 +20,15 @@ function createPreviewServer() {
 /**
  * Runs `callback` while the preview and the real server, on a temporary database, are served.
  * Their addresses are in E2E_PREVIEW_URL, E2E_API_URL and E2E_DATABASE_URL.
- * `callback` receives an AbortSignal that SIGINT and SIGTERM abort.
+ * `callback` receives an AbortSignal that SIGINT, SIGTERM and a closed output stream abort.
  */
 export async function runInEnvironment(callback) {
   await exportPreview();
 
   const controller = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => controller.abort());
+  for (const stream of [process.stdout, process.stderr])
+    stream.on('error', () => controller.abort());
 
   const databaseUrl = createTemporaryDatabase();
   const previewServer = createPreviewServer();
