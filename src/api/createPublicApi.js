@@ -25,11 +25,12 @@ function convertError(cause) {
 /**
  * Returns one function per OpenAPI operation, without token handling. Each takes
  * `{ path, query, body, token }` and resolves to validated data or throws an ApiError.
+ * `adapter` optionally replaces axios's transport.
  */
-export function createPublicApi(apiUrl) {
+export function createPublicApi(apiUrl, adapter) {
   const client = createClient({
     baseURL: apiUrl,
-    axios: createAxios({ timeout: REQUEST_TIMEOUT_MS }),
+    axios: createAxios({ timeout: REQUEST_TIMEOUT_MS, adapter }),
   });
 
   const wrapOperation =

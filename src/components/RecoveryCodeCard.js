@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIdentity } from '../hooks/useIdentity';
-import { getErrorMessage } from '../i18n/getErrorMessage';
-import { useServices } from '../runtime/RuntimeContext';
+import { useSharing } from '../hooks/useSharing';
 import { showToast } from '../store/useToastStore';
 import { COMPACT_FONT_SCALE, createThemedStyles, radius, spacing } from '../theme';
 import { formatRecoveryCode, splitRecoveryCode } from '../utils/codes';
@@ -17,26 +16,29 @@ import { Card } from './Card';
 export function RecoveryCodeCard() {
   const { t } = useTranslation('account');
   const styles = useStyles();
-  const { sharing } = useServices();
+  const sharing = useSharing();
   const { recoveryCode } = useIdentity();
   const code = formatRecoveryCode(recoveryCode);
   const groups = splitRecoveryCode(recoveryCode);
   const message = t('recoveryCode.shareMessage', { code });
 
-  const showError = (error) => showToast({ message: getErrorMessage(t, error) });
-  const copyCode = () =>
-    Clipboard.setStringAsync(code).then(() => showToast({ message: t('copied') }), showError);
-  const shareCode = () => sharing.shareText(message).catch(showError);
+  const shareCode = () => sharing.shareText(message);
   const saveFile = () =>
-    sharing
-      .shareFile({ fileName: t('recoveryCode.fileName'), content: message, mimeType: 'text/plain' })
-      .catch(showError);
+    sharing.shareFile({
+      fileName: t('recoveryCode.fileName'),
+      content: message,
+      mimeType: 'text/plain',
+    });
+
+  async function copyCode() {
+    await Clipboard.setStringAsync(code);
+    showToast({ message: t('copied') });
+  }
 
   return (
     <Card style={styles.card}>
       <View
         accessible
-        testID="recovery-code"
         aria-label={groups.map((group) => [...group].join(' ')).join(', ')}
         style={styles.groups}
       >

@@ -18,11 +18,11 @@ import { createRealtime } from './createRealtime';
  * erases what the phone keeps outside the runtime, when the user is deleted.
  */
 export function createRuntime({ services, storage, network, getLanguage, clearDeviceData }) {
-  const { apiUrl, createSocket, secureStorage } = services;
+  const { apiUrl, createSocket, httpAdapter, secureStorage } = services;
   const identity = createIdentity(secureStorage);
   const getUserId = () => identity.store.getState().userId;
 
-  const untrackedApi = createPublicApi(apiUrl);
+  const untrackedApi = createPublicApi(apiUrl, httpAdapter);
   const connection = createConnection({ network, checkHealth: untrackedApi.getHealth });
   const publicApi = mapOperations(
     untrackedApi,
@@ -82,8 +82,8 @@ export function createRuntime({ services, storage, network, getLanguage, clearDe
     realtime.stop();
     try {
       await beforeSwitch();
-      await identity.update(nextIdentity);
       await clearUserData();
+      await identity.update(nextIdentity);
     } finally {
       synchronize();
     }

@@ -1,13 +1,10 @@
-import { groupKeys } from '../api/queryKeys';
 import { getCachedBoard, getCachedPart } from './groupCache';
 
 export const PART_MARK_KIND = 'partMark';
 
 /** Queues the same `intent`, `{ action: 'read', viaPrint }` or `{ action: 'undo' }`, for `parts`. */
 export function enqueuePartMarks({ queue, queryClient }, groupId, parts, intent) {
-  const group =
-    getCachedBoard(queryClient, groupId)?.group ??
-    queryClient.getQueryData(groupKeys.list())?.find(({ id }) => id === groupId);
+  const { group } = getCachedBoard(queryClient, groupId);
   const readAt = new Date().toISOString();
 
   return queue.enqueue(

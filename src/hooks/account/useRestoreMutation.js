@@ -4,7 +4,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { usePreferenceStore } from '../../store/usePreferenceStore';
 
 /** Takes `{ preparation, shouldDeleteCurrentUser }`. A new phone also adopts the user's language. */
-export function useRestoreMutation() {
+export function useRestoreMutation({ onSuccess }) {
   const { account, identity } = useRuntime();
   const setLanguage = usePreferenceStore((state) => state.setLanguage);
   return useMutation({
@@ -12,5 +12,6 @@ export function useRestoreMutation() {
       if (!identity.store.getState().isOnboarded) setLanguage(preparation.user.language);
       await account.restore(preparation, { shouldDeleteCurrentUser });
     },
+    onSuccess,
   });
 }

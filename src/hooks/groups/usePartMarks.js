@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { finishReading } from '../../sync/finishReading';
+import { getCachedBoard } from '../../sync/groupCache';
 import { enqueuePartMarks } from '../../sync/partMarks';
+import { getPartsReading } from '../../utils/roundProgress';
 import { waitForPartMutations } from './partMutations';
 
 /** Both functions take parts of a board, work offline, and resolve once the write is persisted. */
@@ -13,8 +16,15 @@ export function usePartMarks() {
       await enqueuePartMarks(runtime, groupId, parts, intent);
     }
     return {
-      markPartsRead: ({ groupId, parts, viaPrint = false }) =>
-        enqueueIntent(groupId, parts, { action: 'read', viaPrint }),
+      async markPartsRead({ groupId, parts, viaPrint = false }) {
+        const { book } = getCachedBoard(runtime.queryClient, groupId).group;
+        const reading = getPartsReading(
+          book,
+          parts.map(({ index }) => index),
+        );
+        await enqueueIntent(groupId, parts, { action: 'read', viaPrint });
+        await finishReading(runtime, { scopeId: groupId, reading });
+      },
       undoPartsRead: ({ groupId, parts }) => enqueueIntent(groupId, parts, { action: 'undo' }),
     };
   }, [runtime]);

@@ -2,25 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { usePrepareRestoreMutation } from '../../hooks/account/usePrepareRestoreMutation';
 import { useRestoreMutation } from '../../hooks/account/useRestoreMutation';
-import { useIdentity } from '../../hooks/useIdentity';
 import { showToast } from '../../store/useToastStore';
 import { CodeEntryStep } from './CodeEntryStep';
 import { CurrentDataStep } from './CurrentDataStep';
 
-export function RestoreScreen({ navigation }) {
-  const { t } = useTranslation('account');
-  const { isOnboarded } = useIdentity();
+/** A restore changes the identity, and the navigator then starts again at Home. */
+export function RestoreScreen() {
+  const { i18n } = useTranslation();
   const prepareMutation = usePrepareRestoreMutation();
-  const restoreMutation = useRestoreMutation();
-
-  function finishRestore() {
-    showToast({ message: t('restore.done') });
-    // At first launch the navigator leaves this screen by itself.
-    if (isOnboarded) navigation.popToTop();
-  }
+  const restoreMutation = useRestoreMutation({
+    onSuccess: () => showToast({ message: i18n.t('account:restore.done') }),
+  });
 
   const restore = (preparation, shouldDeleteCurrentUser) =>
-    restoreMutation.mutate({ preparation, shouldDeleteCurrentUser }, { onSuccess: finishRestore });
+    restoreMutation.mutate({ preparation, shouldDeleteCurrentUser });
 
   const submitCode = (recoveryCode) =>
     prepareMutation.mutate(recoveryCode, {

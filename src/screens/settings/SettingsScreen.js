@@ -10,6 +10,7 @@ import { TipCard } from '../../components/TipCard';
 import { useIdentity } from '../../hooks/useIdentity';
 import { DeleteDataSheet } from './DeleteDataSheet';
 import { DisplayNameSheet } from './DisplayNameSheet';
+import { ExportDataRow } from './ExportDataRow';
 import { LanguageSection, ThemeSection, TipsSection } from './PreferenceSections';
 
 export function SettingsScreen({ navigation }) {
@@ -58,6 +59,7 @@ export function SettingsScreen({ navigation }) {
             icon="phone-portrait-outline"
             {...linkTo('Restore')}
           />
+          <ExportDataRow />
           <ListRow
             title={t('settings.deleteData')}
             icon="trash-outline"

@@ -1,5 +1,6 @@
 import { groupKeys } from '../../api/queryKeys';
 import { applyMarkToSummary } from '../../utils/boardChanges';
+import { getPartsReading } from '../../utils/roundProgress';
 import {
   getCachedBoard,
   refetchBoard,
@@ -46,11 +47,10 @@ export const partHandlers = {
       if (mark.action === 'undo' && !mark.isConfirmedRead) return undefined;
       const reason = REFUSAL_REASONS[error.code] ?? 'changed';
       const message = mark.action === 'read' ? `markRefused.${reason}` : 'undoRefused';
-      const unit = mark.book === 'quran' ? 'juz' : 'bab';
       return {
         messageKey: `account:sync.${message}`,
         values: { groupName: mark.groupName },
-        reading: { book: mark.book, unit, indexes: [mark.index] },
+        reading: getPartsReading(mark.book, [mark.index]),
       };
     },
 
