@@ -6,9 +6,9 @@ import axios from 'axios';
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const RECOVERY_CODE_LENGTH = 20;
 
-export function generateRecoveryCode() {
+export function generateCode(length = RECOVERY_CODE_LENGTH) {
   const pickCharacter = () => CROCKFORD_ALPHABET[randomInt(CROCKFORD_ALPHABET.length)];
-  return Array.from({ length: RECOVERY_CODE_LENGTH }, pickCharacter).join('');
+  return Array.from({ length }, pickCharacter).join('');
 }
 
 /** Resolves to `{ status, body }` for any status. */
@@ -36,7 +36,7 @@ export async function callApi(user, method, path, body) {
 
 /** Resolves to the `user` that the other functions take. */
 export async function registerUser(apiUrl, profile = {}) {
-  const { displayName, language = 'en', recoveryCode = generateRecoveryCode() } = profile;
+  const { displayName, language = 'en', recoveryCode = generateCode() } = profile;
   const body = { id: randomUUID(), recoveryCode, displayName, language };
   const { token, user } = await callApi({ apiUrl }, 'POST', '/api/users', body);
   return { ...user, apiUrl, token, recoveryCode };
