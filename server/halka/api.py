@@ -14,6 +14,7 @@ from halka.error_handling import register_error_handler
 from halka.exports.router import router as exports_router
 from halka.groups.router import router as groups_router
 from halka.health import router as health_router
+from halka.history.router import router as history_router
 from halka.live_sessions.monitor import run_session_monitor
 from halka.live_sessions.router import router as live_sessions_router
 from halka.plans.router import router as plans_router
@@ -34,6 +35,7 @@ ROUTERS = (
     reading_progress_router,
     live_sessions_router,
     discover_router,
+    history_router,
     reports_router,
     exports_router,
     health_router,

@@ -15,7 +15,7 @@ from halka.settings import Settings, get_settings
 BROKER_SCHEMA = "jobs"
 PURGE_INTERVAL = timedelta(minutes=10)
 # Modules with further tasks, which the worker imports at start.
-TASK_MODULES: tuple[str, ...] = ()
+TASK_MODULES: tuple[str, ...] = ("halka.reports.tasks",)
 
 
 def build_broker_configuration(settings: Settings) -> dict[str, Any]:

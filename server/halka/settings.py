@@ -1,8 +1,9 @@
 """Configuration from environment variables. docs/deployment.md describes each one."""
 
 from functools import cache
+from typing import Literal
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import EmailStr, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -33,6 +34,24 @@ class Settings(DatabaseSettings):
     registration_rate_limit: str = "2000/10 minutes"
     address_guess_rate_limit: str = "300/10 minutes"
     user_guess_rate_limit: str = "20/10 minutes"
+    user_report_rate_limit: str = "5/hour"
+    address_report_rate_limit: str = "30/hour"
+    export_rate_limit: str = "10/hour"
+
+    operator_name: str | None = None
+    operator_email: EmailStr | None = None
+    smtp_host: str | None = None
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: EmailStr | None = None
+
+    application_id: str = "org.halka.app"
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: str | None = None
+    app_store_url: str | None = Field(default=None, pattern=r"^https://")
+    play_store_url: str | None = Field(default=None, pattern=r"^https://")
 
     @field_validator("public_url")
     @classmethod

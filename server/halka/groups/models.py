@@ -55,8 +55,19 @@ class Group(TableModel, table=True):
             postgresql_ops={"search_name": "gin_trgm_ops"},
             postgresql_where=text("is_public"),
         ),
-        Index(
-            "ix_groups_public_created_at", "created_at", "id", postgresql_where=text("is_public")
+        # Discover's order. With `search_name` included, a search term that is too short or too
+        # common for the trigram index is filtered during an index-only scan.
+        *(
+            Index(
+                name,
+                *columns,
+                postgresql_include=["search_name"],
+                postgresql_where=text("is_public"),
+            )
+            for name, columns in (
+                ("ix_groups_public_order", ("has_open_parts", "created_at", "id")),
+                ("ix_groups_public_book_order", ("book", "has_open_parts", "created_at", "id")),
+            )
         ),
     )
 
@@ -71,6 +82,8 @@ class Group(TableModel, table=True):
     admin_id: UUID
     expected_members: int | None = None
     current_round_id: UUID = Field(unique=True)
+    # Written only by the `update_has_open_parts` trigger on `parts`, for Discover's order.
+    has_open_parts: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
     created_at: datetime = Field(default_factory=get_current_time)
 
 

@@ -27,6 +27,7 @@ def upgrade() -> None:
         sa.Column("admin_id", sa.Uuid(), nullable=False),
         sa.Column("expected_members", sa.Integer(), nullable=True),
         sa.Column("current_round_id", sa.Uuid(), nullable=False),
+        sa.Column("has_open_parts", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(book = 'cevsen' AND mode IN ('equal', 'turn', 'open'))"
@@ -44,10 +45,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("invite_code", name=op.f("uq_groups_invite_code")),
     )
     op.create_index(
-        "ix_groups_public_created_at",
+        "ix_groups_public_order",
         "groups",
-        ["created_at", "id"],
+        ["has_open_parts", "created_at", "id"],
         unique=False,
+        postgresql_include=["search_name"],
+        postgresql_where=sa.text("is_public"),
+    )
+    op.create_index(
+        "ix_groups_public_book_order",
+        "groups",
+        ["book", "has_open_parts", "created_at", "id"],
+        unique=False,
+        postgresql_include=["search_name"],
         postgresql_where=sa.text("is_public"),
     )
     op.create_index(
@@ -238,6 +248,24 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("state = 'open'"),
     )
+    # Writers of parts hold their group's lock, so the function sees every committed change.
+    op.execute("""
+        CREATE FUNCTION update_has_open_parts() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+            UPDATE groups SET has_open_parts = NOT has_open_parts
+            WHERE current_round_id = ANY (ARRAY(SELECT DISTINCT round_id FROM changed_parts))
+                AND has_open_parts <> EXISTS (
+                    SELECT FROM parts WHERE round_id = groups.current_round_id AND state = 'open'
+                );
+            RETURN NULL;
+        END $$
+    """)
+    for event in ("insert", "update"):
+        op.execute(
+            f"CREATE TRIGGER update_has_open_parts_after_{event} AFTER {event} ON parts"
+            " REFERENCING NEW TABLE AS changed_parts"
+            " FOR EACH STATEMENT EXECUTE FUNCTION update_has_open_parts()"
+        )
     op.create_table(
         "solo_plan_segments",
         sa.Column("plan_id", sa.Uuid(), nullable=False),
@@ -280,4 +308,5 @@ def downgrade() -> None:
         "DROP TABLE solo_plan_segments, solo_plans, hizb_progress, positions, counters,"
         " live_sessions, parts, rounds, memberships, groups, users"
     )
+    op.execute("DROP FUNCTION update_has_open_parts")
     op.execute("DROP TYPE book, day_status, distribution_mode, language, part_state, round_status")

@@ -1,0 +1,5 @@
+{% extends "base.html" %}
+{% block title %}{{ texts.deletion.doneTitle }}{% endblock %}
+{% block content %}
+<p class="summary">{{ texts.deletion.doneMessage }}</p>
+{% endblock %}
