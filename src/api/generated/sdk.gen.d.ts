@@ -21,6 +21,9 @@ import type {
   CreatePlanData,
   CreatePlanErrors,
   CreatePlanResponses,
+  CreateReportData,
+  CreateReportErrors,
+  CreateReportResponses,
   CreateRoundData,
   CreateRoundErrors,
   CreateRoundResponses,
@@ -42,6 +45,12 @@ import type {
   DeletePlanData,
   DeletePlanErrors,
   DeletePlanResponses,
+  DiscoverGroupsData,
+  DiscoverGroupsErrors,
+  DiscoverGroupsResponses,
+  ExportCurrentUserData,
+  ExportCurrentUserErrors,
+  ExportCurrentUserResponses,
   GetBoardData,
   GetBoardErrors,
   GetBoardResponses,
@@ -57,6 +66,9 @@ import type {
   GetHealthData,
   GetHealthErrors,
   GetHealthResponses,
+  ListCompletedRoundsData,
+  ListCompletedRoundsErrors,
+  ListCompletedRoundsResponses,
   ListCountersData,
   ListCountersErrors,
   ListCountersResponses,
@@ -129,6 +141,18 @@ export type Options<
 export declare const getBoard: <ThrowOnError extends boolean = false>(
   options: Options<GetBoardData, ThrowOnError>,
 ) => import('./client').RequestResult<GetBoardResponses, GetBoardErrors, ThrowOnError>;
+/**
+ * List Completed Rounds
+ *
+ * The group's completed rounds, newest first, for members only.
+ */
+export declare const listCompletedRounds: <ThrowOnError extends boolean = false>(
+  options: Options<ListCompletedRoundsData, ThrowOnError>,
+) => import('./client').RequestResult<
+  ListCompletedRoundsResponses,
+  ListCompletedRoundsErrors,
+  ThrowOnError
+>;
 /**
  * Create Round
  *
@@ -399,6 +423,34 @@ export declare const createLiveSession: <ThrowOnError extends boolean = false>(
 ) => import('./client').RequestResult<
   CreateLiveSessionResponses,
   CreateLiveSessionErrors,
+  ThrowOnError
+>;
+/**
+ * Discover Groups
+ *
+ * Public groups, those with open parts first. An empty parameter is the same as none.
+ */
+export declare const discoverGroups: <ThrowOnError extends boolean = false>(
+  options?: Options<DiscoverGroupsData, ThrowOnError>,
+) => import('./client').RequestResult<DiscoverGroupsResponses, DiscoverGroupsErrors, ThrowOnError>;
+/**
+ * Create Report
+ *
+ * Reports a public or joined group, or a fellow member, to the operator by mail.
+ */
+export declare const createReport: <ThrowOnError extends boolean = false>(
+  options: Options<CreateReportData, ThrowOnError>,
+) => import('./client').RequestResult<CreateReportResponses, CreateReportErrors, ThrowOnError>;
+/**
+ * Export Current User
+ *
+ * All of the caller's server records.
+ */
+export declare const exportCurrentUser: <ThrowOnError extends boolean = false>(
+  options?: Options<ExportCurrentUserData, ThrowOnError>,
+) => import('./client').RequestResult<
+  ExportCurrentUserResponses,
+  ExportCurrentUserErrors,
   ThrowOnError
 >;
 /**

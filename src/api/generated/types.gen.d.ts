@@ -38,6 +38,37 @@ export type CodePreview = {
   liveSession: LiveSessionPreview | null;
 };
 /**
+ * CompletedRound
+ */
+export type CompletedRound = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Number
+   */
+  number: number;
+  /**
+   * Startedat
+   */
+  startedAt: string;
+  /**
+   * Completedat
+   */
+  completedAt: string;
+  /**
+   * Readercount
+   *
+   * Includes former members, unless they were deleted.
+   */
+  readerCount: number;
+  /**
+   * Readers
+   */
+  readers: Array<RoundReader>;
+};
+/**
  * CounterPublic
  */
 export type CounterPublic = {
@@ -71,6 +102,45 @@ export type CounterUpdate = {
  * DayStatus
  */
 export type DayStatus = 'due' | 'read' | 'missed';
+/**
+ * DiscoverGroup
+ */
+export type DiscoverGroup = {
+  /**
+   * Id
+   */
+  id: string;
+  /**
+   * Name
+   */
+  name: string;
+  book: Book;
+  /**
+   * Membercount
+   */
+  memberCount: number;
+  /**
+   * Openpartcount
+   */
+  openPartCount: number;
+  /**
+   * Ismember
+   */
+  isMember: boolean;
+};
+/**
+ * DiscoverPage
+ */
+export type DiscoverPage = {
+  /**
+   * Items
+   */
+  items: Array<DiscoverGroup>;
+  /**
+   * Nextcursor
+   */
+  nextCursor: string | null;
+};
 /**
  * DistributionMode
  */
@@ -312,6 +382,23 @@ export type Health = {
    * Status
    */
   status: 'ok';
+};
+/**
+ * HistoryMember
+ */
+export type HistoryMember = {
+  /**
+   * Userid
+   */
+  userId: string;
+  /**
+   * Displayname
+   */
+  displayName: string;
+  /**
+   * Turnorder
+   */
+  turnOrder: number;
 };
 /**
  * HizbMarkPublic
@@ -673,6 +760,30 @@ export type PositionUpdate = {
   updatedAt: string;
 };
 /**
+ * ReportCreate
+ */
+export type ReportCreate = {
+  /**
+   * Groupid
+   */
+  groupId: string;
+  /**
+   * Userid
+   *
+   * The reported member, if any.
+   */
+  userId?: string | null;
+  reason: ReportReason;
+  /**
+   * Comment
+   */
+  comment?: string;
+};
+/**
+ * ReportReason
+ */
+export type ReportReason = 'offensive' | 'spam' | 'harassment' | 'other';
+/**
  * RoundCreate
  */
 export type RoundCreate = {
@@ -680,6 +791,28 @@ export type RoundCreate = {
    * Currentroundid
    */
   currentRoundId: string;
+};
+/**
+ * RoundHistoryPage
+ */
+export type RoundHistoryPage = {
+  /**
+   * Groupname
+   */
+  groupName: string;
+  book: Book;
+  /**
+   * Completedcount
+   */
+  completedCount: number;
+  /**
+   * Items
+   */
+  items: Array<CompletedRound>;
+  /**
+   * Nextcursor
+   */
+  nextCursor: number | null;
 };
 /**
  * RoundPublic
@@ -706,6 +839,19 @@ export type RoundPublic = {
    * Completedat
    */
   completedAt: string | null;
+};
+/**
+ * RoundReader
+ */
+export type RoundReader = {
+  /**
+   * Null for all who have left the group.
+   */
+  member: HistoryMember | null;
+  /**
+   * Indexes
+   */
+  indexes: Array<number>;
 };
 /**
  * RoundStatus
@@ -791,6 +937,64 @@ export type UserCreate = {
    */
   displayName?: string | null;
   language: Language;
+};
+/**
+ * UserExport
+ */
+export type UserExport = {
+  /**
+   * Exportedat
+   */
+  exportedAt: string;
+  user: UserPublic;
+  /**
+   * Memberships
+   */
+  memberships: Array<{
+    [key: string]: unknown;
+  }>;
+  /**
+   * Parts
+   */
+  parts: Array<{
+    [key: string]: unknown;
+  }>;
+  /**
+   * Hizbprogress
+   */
+  hizbProgress: Array<{
+    [key: string]: unknown;
+  }>;
+  /**
+   * Soloplans
+   */
+  soloPlans: Array<{
+    [key: string]: unknown;
+  }>;
+  /**
+   * Soloplansegments
+   */
+  soloPlanSegments: Array<{
+    [key: string]: unknown;
+  }>;
+  /**
+   * Positions
+   */
+  positions: Array<{
+    [key: string]: unknown;
+  }>;
+  /**
+   * Counters
+   */
+  counters: Array<{
+    [key: string]: unknown;
+  }>;
+  /**
+   * Livesessions
+   */
+  liveSessions: Array<{
+    [key: string]: unknown;
+  }>;
 };
 /**
  * UserPublic
@@ -1001,6 +1205,37 @@ export type GetBoardResponses = {
   200: Board;
 };
 export type GetBoardResponse = GetBoardResponses[keyof GetBoardResponses];
+export type ListCompletedRoundsData = {
+  body?: never;
+  path: {
+    /**
+     * Groupid
+     */
+    groupId: string;
+  };
+  query?: {
+    /**
+     * Cursor
+     */
+    cursor?: number | null;
+  };
+  url: '/api/groups/{groupId}/rounds';
+};
+export type ListCompletedRoundsErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ListCompletedRoundsError = ListCompletedRoundsErrors[keyof ListCompletedRoundsErrors];
+export type ListCompletedRoundsResponses = {
+  /**
+   * Successful Response
+   */
+  200: RoundHistoryPage;
+};
+export type ListCompletedRoundsResponse =
+  ListCompletedRoundsResponses[keyof ListCompletedRoundsResponses];
 export type CreateRoundData = {
   body: RoundCreate;
   path: {
@@ -1782,6 +2017,80 @@ export type CreateLiveSessionResponses = {
 };
 export type CreateLiveSessionResponse =
   CreateLiveSessionResponses[keyof CreateLiveSessionResponses];
+export type DiscoverGroupsData = {
+  body?: never;
+  path?: never;
+  query?: {
+    /**
+     * Query
+     */
+    query?: string;
+    /**
+     * Book
+     */
+    book?: Book | '';
+    /**
+     * Cursor
+     */
+    cursor?: string;
+  };
+  url: '/api/discover';
+};
+export type DiscoverGroupsErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type DiscoverGroupsError = DiscoverGroupsErrors[keyof DiscoverGroupsErrors];
+export type DiscoverGroupsResponses = {
+  /**
+   * Successful Response
+   */
+  200: DiscoverPage;
+};
+export type DiscoverGroupsResponse = DiscoverGroupsResponses[keyof DiscoverGroupsResponses];
+export type CreateReportData = {
+  body: ReportCreate;
+  path?: never;
+  query?: never;
+  url: '/api/reports';
+};
+export type CreateReportErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type CreateReportError = CreateReportErrors[keyof CreateReportErrors];
+export type CreateReportResponses = {
+  /**
+   * Successful Response
+   */
+  204: void;
+};
+export type CreateReportResponse = CreateReportResponses[keyof CreateReportResponses];
+export type ExportCurrentUserData = {
+  body?: never;
+  path?: never;
+  query?: never;
+  url: '/api/users/me/export';
+};
+export type ExportCurrentUserErrors = {
+  /**
+   * Typed error
+   */
+  '4XX': ErrorResponse;
+};
+export type ExportCurrentUserError = ExportCurrentUserErrors[keyof ExportCurrentUserErrors];
+export type ExportCurrentUserResponses = {
+  /**
+   * Successful Response
+   */
+  200: UserExport;
+};
+export type ExportCurrentUserResponse =
+  ExportCurrentUserResponses[keyof ExportCurrentUserResponses];
 export type GetHealthData = {
   body?: never;
   path?: never;
