@@ -1,9 +1,12 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from halka.auth import CurrentUser, TokenUserId
 from halka.database import SessionDependency, open_autocommit_connection
 from halka.rounds import parts, service
-from halka.rounds.board import load_board
+from halka.rounds.board import load_board_json
 from halka.rounds.schemas import (
     Board,
     PartPublic,
@@ -17,10 +20,17 @@ from halka.schemas import GroupIdPath, PartIdPath, RoundIdPath
 router = APIRouter(prefix="/api", tags=["rounds"])
 
 
-@router.get("/groups/{groupId}/board")
-async def get_board(group_id: GroupIdPath, user_id: TokenUserId) -> Board:
+async def load_changed_board(session: AsyncSession, group_id: UUID, user_id: UUID) -> Board:
+    await session.flush()
+    board_json = await load_board_json(await session.connection(), group_id, user_id)
+    return Board.model_validate_json(board_json)
+
+
+@router.get("/groups/{groupId}/board", response_model=Board)
+async def get_board(group_id: GroupIdPath, user_id: TokenUserId) -> Response:
     async with open_autocommit_connection() as connection:
-        return await load_board(connection, group_id, user_id)
+        board_json = await load_board_json(connection, group_id, user_id)
+    return Response(board_json, media_type="application/json")
 
 
 @router.post("/groups/{groupId}/rounds", status_code=201)
@@ -29,8 +39,7 @@ async def create_round(
 ) -> Board:
     """Starts the round after `currentRoundId`. A repeat creates nothing."""
     await service.start_next_round(session, group_id, user.id, body.current_round_id)
-    await session.flush()
-    return await load_board(await session.connection(), group_id, user.id)
+    return await load_changed_board(session, group_id, user.id)
 
 
 @router.post("/rounds/{roundId}/redistribute")
@@ -38,8 +47,7 @@ async def redistribute_round(
     round_id: RoundIdPath, user: CurrentUser, session: SessionDependency
 ) -> Board:
     group = await service.redistribute_round(session, round_id, user.id)
-    await session.flush()
-    return await load_board(await session.connection(), group.id, user.id)
+    return await load_changed_board(session, group.id, user.id)
 
 
 @router.post("/rounds/{roundId}/claims")
