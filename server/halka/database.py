@@ -1,8 +1,9 @@
 """The connection pool, one transaction per request, and callbacks that run after commit."""
 
+import asyncio
 import logging
-from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from functools import cache
 from typing import Annotated, Any
 
@@ -51,7 +52,6 @@ def get_engine() -> AsyncEngine:
         async_creator=connect_database,
         pool_size=get_settings().database_pool_size,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
@@ -63,19 +63,36 @@ def get_autocommit_engine() -> AsyncEngine:
     return get_engine().execution_options(isolation_level="AUTOCOMMIT")
 
 
-@contextmanager
-def translate_transient_errors() -> Iterator[None]:
-    """Turns database failures that a retry can fix into a 503."""
+@cache
+def get_pool_semaphore() -> asyncio.Semaphore:
+    return asyncio.Semaphore(get_settings().database_pool_size)
+
+
+@asynccontextmanager
+async def reserve_connection() -> AsyncIterator[None]:
+    """Waits for a free connection, and turns failures that a retry can fix into a 503.
+
+    The pool lets a new request overtake waiting ones, which under load starves a few of them.
+    The semaphore admits requests in arrival order.
+    """
+    semaphore = get_pool_semaphore()
+    try:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise ServiceUnavailableError("No database connection is free.") from error
     try:
         yield
-    except (exc.TimeoutError, ConnectionError) as error:
-        raise ServiceUnavailableError("No database connection is available.") from error
+    except ConnectionError as error:
+        raise ServiceUnavailableError("The database connection was lost.") from error
     except exc.DBAPIError as error:
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
         if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES):
             logger.warning("Transient database error, SQLSTATE %s", sqlstate)
             raise ServiceUnavailableError("The database interrupted the request.") from error
         raise
+    finally:
+        semaphore.release()
 
 
 def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
@@ -86,9 +103,9 @@ def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[obj
 @asynccontextmanager
 async def open_transaction() -> AsyncIterator[AsyncSession]:
     """Commits on exit, then runs the after-commit callbacks in order."""
-    with translate_transient_errors():
-        async with AsyncSession(get_engine(), expire_on_commit=False) as session, session.begin():
-            yield session
+    session = AsyncSession(get_engine(), expire_on_commit=False)
+    async with reserve_connection(), session, session.begin():
+        yield session
     for callback in session.info.get(AFTER_COMMIT_KEY, []):
         try:
             await callback()
@@ -100,9 +117,8 @@ async def open_transaction() -> AsyncIterator[AsyncSession]:
 @asynccontextmanager
 async def open_autocommit_connection() -> AsyncIterator[AsyncConnection]:
     """For a read of one statement, which needs no BEGIN and COMMIT round trips."""
-    with translate_transient_errors():
-        async with get_autocommit_engine().connect() as connection:
-            yield connection
+    async with reserve_connection(), get_autocommit_engine().connect() as connection:
+        yield connection
 
 
 async def get_session() -> AsyncIterator[AsyncSession]:

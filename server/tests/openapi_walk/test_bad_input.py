@@ -1,15 +1,16 @@
 """Every parameter and property of every operation, with values that no app would send."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from copy import deepcopy
 from typing import Any
 
 import httpx
 import pytest
+from fastapi import FastAPI
 from fastapi.testclient import TestClient
-from sqlalchemy import event
+from sqlmodel.ext.asyncio.session import AsyncSession
 
-from halka.database import get_engine
+from halka.database import get_session, open_transaction
 from halka.middleware import MAX_BODY_BYTES
 from halka.rate_limits import get_memory_limiter, get_shared_limiter
 from tests.factories import (
@@ -73,16 +74,18 @@ def replace_field(request: Json, path: FieldPath, value: object) -> Json:
 
 
 @pytest.fixture
-def commits(client: TestClient) -> Iterator[list[object]]:
-    """Grows by one item for each transaction that the app commits."""
-    connections: list[object] = []
+def commits(client: TestClient, monkeypatch: pytest.MonkeyPatch) -> list[AsyncSession]:
+    """Grows by one item for each request that commits; background tasks are not counted."""
+    committed_sessions: list[AsyncSession] = []
 
-    def record_commit(connection: object) -> None:
-        connections.append(connection)
+    async def get_recorded_session() -> AsyncIterator[AsyncSession]:
+        async with open_transaction() as session:
+            yield session
+        committed_sessions.append(session)
 
-    event.listen(get_engine().sync_engine, "commit", record_commit)
-    yield connections
-    event.remove(get_engine().sync_engine, "commit", record_commit)
+    assert isinstance(client.app, FastAPI)
+    monkeypatch.setitem(client.app.dependency_overrides, get_session, get_recorded_session)
+    return committed_sessions
 
 
 def assert_typed_refusal(response: httpx.Response) -> None:
@@ -92,7 +95,7 @@ def assert_typed_refusal(response: httpx.Response) -> None:
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.id)
 def test_bad_field_is_accepted_or_refused_without_a_commit(
-    client: TestClient, operation: Operation, commits: list[object]
+    client: TestClient, operation: Operation, commits: list[AsyncSession]
 ) -> None:
     scenario = create_scenario(client, operation)
     for path in list(list_field_paths(scenario.request)):
@@ -107,6 +110,7 @@ def test_bad_field_is_accepted_or_refused_without_a_commit(
                 assert_typed_refusal(response)
                 assert commits == [], (path, value)
             elif operation.method != "GET":
+                assert len(commits) == 1
                 scenario = create_scenario(client, operation)
 
 
