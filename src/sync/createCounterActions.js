@@ -23,7 +23,7 @@ export function createCounterActions(runtime) {
   return {
     incrementCounter: (counter) => updateCounter(counter, ({ count }) => ({ count: count + 1 })),
     decrementCounter: (counter) => updateCounter(counter, ({ count }) => ({ count: count - 1 })),
-    resetCounter: (counter) => updateCounter(counter, () => ({ count: 0 })),
+    setCount: (counter, count) => updateCounter(counter, () => ({ count })),
     setCounterTarget: (passageId, target) =>
       updateCounter({ passageId, count: 0, target }, () => ({ target })),
     removeCounter: (passageId) =>

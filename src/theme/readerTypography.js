@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { fixedColors } from './colors';
 import { ARABIC_LINE_HEIGHT_RATIO, arabicFonts, COMPACT_FONT_SCALE } from './typography';
 
 /** The Reader's text sizes, smallest first. */
@@ -11,7 +12,10 @@ export const READER_TEXT_SIZES = [
   { arabic: 40, translation: 22 },
 ];
 
-export const TITLE_ARABIC_SIZE = 22;
+export const TITLE_ARABIC_SIZE = 26;
+
+// Translucent, because an opaque line background would cover the marks of the line above.
+export const VERSE_HIGHLIGHT_COLOR = `${fixedColors.gold}4d`;
 
 const LINE_HEIGHT_RATIOS = { quran: ARABIC_LINE_HEIGHT_RATIO, prayer: 2 };
 const TRANSLATION_LINE_HEIGHT_RATIO = 1.5;

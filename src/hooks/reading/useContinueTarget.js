@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLastPageStore } from '../../store/useLastPageStore';
 import { createHizbSchedule } from '../../utils/hizbSchedule';
 import { createSoloSchedule } from '../../utils/planSchedule';
+import { getPartsReading } from '../../utils/roundProgress';
 import { useGroupsQuery } from '../groups/useGroupsQuery';
 import { useHizbProgressQuery } from '../plans/useHizbProgressQuery';
 import { usePlansQuery } from '../plans/usePlansQuery';
@@ -13,7 +14,7 @@ import { usePositions } from './usePositions';
 
 function listRoundAssignments({ id, name, book, myClaimedIndexes }) {
   if (myClaimedIndexes.length === 0) return [];
-  const reading = { book, unit: book === 'quran' ? 'juz' : 'bab', indexes: myClaimedIndexes };
+  const reading = getPartsReading(book, myClaimedIndexes);
   return [{ reading, source: { type: 'round', groupId: id }, name, isDue: true }];
 }
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { TextField } from '../../components/TextField';
 import { useCounterActions } from '../../hooks/reading/useCounterActions';
 import { useCounters } from '../../hooks/reading/useCounters';
 import { MAX_COUNTER_COUNT, MAX_COUNTER_TARGET, parseCounterTarget } from '../../utils/counters';
-import { Banner } from '../../components/Banner';
 import { useErrorToast } from './useErrorToast';
 
 const COMMON_TARGETS = [3, 7, 11, 19, 33, 100];

@@ -37,6 +37,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.primaryTint,
   },
-  texts: { flex: 1, paddingVertical: spacing.xs },
+  texts: { flex: 1, paddingVertical: spacing.sm },
   undo: { maxWidth: '40%', paddingHorizontal: spacing.md },
 }));

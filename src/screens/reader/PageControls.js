@@ -10,6 +10,7 @@ import { StepControls } from './StepControls';
 /** Turns pages without a swipe, and opens the list of pages. */
 export function PageControls({ pageIndex, pageCount, onPageIndexChange, onShowPageList }) {
   const { t } = useTranslation('reader');
+  if (pageCount === 1) return null;
   const pageNumber = pageIndex + 1;
   return (
     <StepControls

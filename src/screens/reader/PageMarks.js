@@ -56,9 +56,9 @@ export function PageNumberMark({ madaniPage }) {
 export function BabHeading({ bab }) {
   const { t } = useTranslation('reader');
   const title = getBabTitle(t, bab);
-  const starLabel = bab === CLOSING_PRAYER_BAB ? '' : bab;
+  const starNumber = bab === CLOSING_PRAYER_BAB ? null : bab;
   return (
-    <TitleFrame label={title} leftStar={starLabel} rightStar={starLabel}>
+    <TitleFrame label={title} leftNumber={starNumber} rightNumber={starNumber}>
       <AppText variant="figure" color="primary" align="center">
         {title}
       </AppText>

@@ -59,6 +59,6 @@ export function PrintedCopyPage({ printedCopy }) {
 }
 
 const styles = StyleSheet.create({
-  page: { gap: spacing.md, paddingTop: spacing.md },
+  page: { gap: spacing.lg, paddingTop: spacing.md },
   introduction: { alignItems: 'center', gap: spacing.sm },
 });

@@ -28,7 +28,6 @@ export function ReaderPager({ pageIds, pageIndex, onPageIndexChange, ...pageProp
 
 function PageList({ pageIds, pageIndex, onPageIndexChange, width, height, pageProps }) {
   const listRef = useRef(null);
-  const [initialIndex] = useState(pageIndex);
   const shownIndexRef = useRef(pageIndex);
   // True from a programmatic scroll until it arrives: the events in between are not swipes.
   const isJumpingRef = useRef(false);
@@ -70,7 +69,8 @@ function PageList({ pageIds, pageIndex, onPageIndexChange, width, height, pagePr
       inverted
       pagingEnabled
       showsHorizontalScrollIndicator={false}
-      initialScrollIndex={initialIndex}
+      // The list reads this at its first layout, by which time the page may have changed.
+      initialScrollIndex={pageIndex}
       initialNumToRender={1}
       windowSize={3}
       scrollEventThrottle={16}

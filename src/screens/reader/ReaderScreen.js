@@ -73,5 +73,6 @@ export function ReaderScreen({ route: { params } }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  // A top margin would remain as a gap once the tip is dismissed.
+  notice: { paddingHorizontal: spacing.lg, transform: [{ translateY: spacing.sm }], zIndex: 1 },
 });

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';
 import { useCounterActions } from '../../hooks/reading/useCounterActions';
+import { showToast } from '../../store/useToastStore';
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import { useErrorToast } from './useErrorToast';
 
@@ -30,7 +31,7 @@ function listDotColors({ count, target }) {
 export function RepeatCounter({ counter, title, children }) {
   const { t } = useTranslation('reader');
   const showError = useErrorToast();
-  const { incrementCounter, decrementCounter, resetCounter } = useCounterActions();
+  const { incrementCounter, decrementCounter, setCount } = useCounterActions();
   const { count, target } = counter;
   const isComplete = count === target;
   const color = isComplete ? 'goldText' : 'primary';
@@ -42,6 +43,15 @@ export function RepeatCounter({ counter, title, children }) {
     } else {
       Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     }
+  }
+
+  async function resetCount() {
+    await setCount(counter, 0);
+    const restoreCount = () => setCount(counter, count).catch(showError);
+    showToast({
+      message: t('counter.wasReset'),
+      action: { label: t('undo'), onPress: restoreCount },
+    });
   }
 
   return (
@@ -93,7 +103,7 @@ export function RepeatCounter({ counter, title, children }) {
             icon="refresh"
             label={t('counter.reset')}
             isDisabled={count === 0}
-            onPress={() => resetCounter(counter).catch(showError)}
+            onPress={() => resetCount().catch(showError)}
             style={styles.button}
           />
         </View>

@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginVertical: -spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
     marginHorizontal: -spacing.xs,
   },
   button: {

@@ -18,7 +18,7 @@ export function SuraHeading({ suraStart: { sura, arabicName, basmala } }) {
   const label = `${getSuraName(t, sura)} · ${t('verseCount', { count: verseCount })}`;
   return (
     <>
-      <TitleFrame label={label} leftStar={sura} rightStar={verseCount}>
+      <TitleFrame label={label} leftNumber={sura} rightNumber={verseCount}>
         <ArabicText script="quran" size={TITLE_ARABIC_SIZE} color="primary" style={styles.name}>
           {arabicName}
         </ArabicText>
@@ -37,6 +37,6 @@ export function SuraHeading({ suraStart: { sura, arabicName, basmala } }) {
 
 // The negative margins take back the room that a line of Arabic reserves for stacked marks.
 const styles = StyleSheet.create({
-  name: { marginTop: -spacing.xl, marginBottom: -spacing.xs },
+  name: { marginTop: -spacing.xl - spacing.xs, marginBottom: -spacing.xs },
   basmala: { marginBottom: -spacing.md },
 });

@@ -1,17 +1,26 @@
 import { View } from 'react-native';
 
+import { Icon } from '../../components/Icon';
 import { StarBadge } from '../../components/StarBadge';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 
+function FrameStar({ number }) {
+  return (
+    <StarBadge label={number} size={sizes.iconTile} fill="card">
+      {number ? undefined : <Icon name="moon-outline" color="primary" size={sizes.iconSmall} />}
+    </StarBadge>
+  );
+}
+
 /** The double gold frame that opens a sura or a bab, with a star on either side of `children`. */
-export function TitleFrame({ label, leftStar, rightStar, children }) {
+export function TitleFrame({ label, leftNumber, rightNumber, children }) {
   const styles = useStyles();
   return (
     <View accessible role="heading" aria-label={label} style={styles.outerFrame}>
       <View style={styles.innerFrame}>
-        <StarBadge label={leftStar} size={sizes.iconTile} fill="card" />
+        <FrameStar number={leftNumber} />
         <View style={styles.title}>{children}</View>
-        <StarBadge label={rightStar} size={sizes.iconTile} fill="card" />
+        <FrameStar number={rightNumber} />
       </View>
     </View>
   );

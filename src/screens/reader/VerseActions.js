@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useSharing } from '../../hooks/useSharing';
 import { describeVerse } from '../../i18n/describeReading';
-import { useServices } from '../../runtime/RuntimeContext';
 import { useBookmarkStore } from '../../store/useBookmarkStore';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { getCreditKeys } from './credits';
@@ -32,7 +32,7 @@ function formatVerseText(t, row, language) {
 
 export function VerseActions({ row, pageId, onEditCounter }) {
   const { t, i18n } = useTranslation('reader');
-  const { sharing } = useServices();
+  const { shareText } = useSharing();
   const copyText = useCopyText();
   const showError = useErrorToast();
   const { bookmarks, addBookmark, removeBookmark } = useBookmarkStore();
@@ -45,11 +45,7 @@ export function VerseActions({ row, pageId, onEditCounter }) {
         label={t('copy')}
         onPress={() => copyText(text).catch(showError)}
       />
-      <Action
-        icon="share-outline"
-        label={t('share')}
-        onPress={() => sharing.shareText(text).catch(showError)}
-      />
+      <Action icon="share-outline" label={t('share')} onPress={() => shareText(text)} />
       {isBookmarked ? (
         <Action
           icon="bookmark"

@@ -8,7 +8,7 @@ export function VerseBox({ script, size, children }) {
   const styles = useStyles();
   return (
     <View style={styles.box}>
-      <ArabicText script={script} size={size}>
+      <ArabicText script={script} size={size} style={script === 'quran' && styles.verse}>
         {children}
       </ArabicText>
     </View>
@@ -16,6 +16,8 @@ export function VerseBox({ script, size, children }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Amiri Quran sits low in its line, to leave room for stacked marks.
+  verse: { marginBottom: spacing.sm },
   box: {
     paddingHorizontal: spacing.md,
     borderRadius: radius.card,

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { Text } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { VERSE_HIGHLIGHT_COLOR } from '../../theme/readerTypography';
 import { ArabicText } from './ArabicText';
 import { useMeaningAction } from './useMeaningAction';
 import { useTextSize } from './useTextSize';
@@ -9,7 +9,6 @@ import { VerseMarker } from './VerseMarker';
 
 /** Verses that run on in one paragraph, as in a printed mushaf. */
 export function VerseParagraph({ rows, align, highlightedVerseKey, onVersePress, onShowMeaning }) {
-  const { colors } = useTheme();
   const textSize = useTextSize();
   // A span cannot have accessibility actions, so the paragraph has one for all its verses.
   const actionRow = rows.find(({ key }) => key === highlightedVerseKey) ?? rows[0];
@@ -24,7 +23,7 @@ export function VerseParagraph({ rows, align, highlightedVerseKey, onVersePress,
             suppressHighlighting
             onPress={() => onVersePress?.(key)}
             onLongPress={() => onShowMeaning(key)}
-            style={key === highlightedVerseKey && { backgroundColor: colors.goldTint }}
+            style={key === highlightedVerseKey && { backgroundColor: VERSE_HIGHLIGHT_COLOR }}
           >
             {arabic}
             <VerseMarker number={number} />

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { createThemedStyles, radius, spacing } from '../../theme';
-import { getTranslationStyle } from '../../theme/readerTypography';
+import { getTranslationStyle, VERSE_HIGHLIGHT_COLOR } from '../../theme/readerTypography';
 import { ArabicText } from './ArabicText';
 import { useMeaningAction } from './useMeaningAction';
 import { useTextSize } from './useTextSize';
@@ -36,7 +36,7 @@ export function VerseRow({ row, isTranslationShown, isHighlighted, onVersePress,
         size={textSize.arabic}
         align={isVerse ? 'justify' : 'center'}
         color={row.isRefrain ? 'primary' : 'text'}
-        style={!isVerse && styles.invocation}
+        style={!isVerse && !translation && styles.invocation}
       >
         {row.arabic}
         {!row.isRefrain && <VerseMarker number={row.number} />}
@@ -57,16 +57,15 @@ export function VerseRow({ row, isTranslationShown, isHighlighted, onVersePress,
 const useStyles = createThemedStyles((colors) => ({
   row: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm },
   translatedRow: { paddingBottom: spacing.md, borderBottomWidth: 1, borderColor: colors.border },
-  invocation: { marginVertical: -spacing.xs },
+  invocation: { marginBottom: -spacing.sm },
   refrain: {
-    marginTop: spacing.sm,
+    marginTop: spacing.lg,
     marginHorizontal: 0,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.primarySoft,
     backgroundColor: colors.primaryTint,
   },
-  highlighted: { borderRadius: radius.control, backgroundColor: colors.goldTint },
+  highlighted: { borderRadius: radius.control, backgroundColor: VERSE_HIGHLIGHT_COLOR },
 }));
