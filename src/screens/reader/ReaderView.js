@@ -41,7 +41,8 @@ export function ReaderView({
   notice,
   footer,
 }) {
-  useKeepAwake();
+  // Releasing the lock rejects when Android has already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t } = useTranslation('reader');
   const styles = useStyles();
   const pageIds = useMemo(() => listPageIds(reading), [reading]);
@@ -62,6 +63,7 @@ export function ReaderView({
   }
 
   const hasMeaningButton =
+    onVersePress &&
     highlightedVerseKey &&
     loadPage(shownPageId).rows.some(({ key }) => key === highlightedVerseKey);
 
