@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Network from 'expo-network';
 import { AppState } from 'react-native';
@@ -10,18 +10,7 @@ import { createStorageEntries } from '../../e2e/support/storageSeed.mjs';
 import { App } from '../App';
 import { clearPersistedStores } from '../store/createPersistedStore';
 import { hideToast } from '../store/useToastStore';
-
-configure({ asyncUtilTimeout: 15000 });
-
-// Server responses and socket events arrive outside act(), as they do on a phone.
-const logError = console.error;
-console.error = (message, ...values) => {
-  if (!String(message).includes('not wrapped in act')) logError(message, ...values);
-};
-
-afterEach(() => {
-  if (!screen.isDetached) screen.unmount();
-});
+import './configureRendering';
 
 function notifyListeners(addListenerMock, getListener, event) {
   return act(async () => addListenerMock.mock.calls.forEach((call) => getListener(call)?.(event)));
