@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
+import { useRefreshControl } from '../hooks/useRefreshControl';
 import { sizes, spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
@@ -31,15 +31,7 @@ function NextPageStatus({ query }) {
 
 /** A screen's list over an infinite `query`, with pull to refresh and loading at the end. */
 export function PagedList({ query, ...listProps }) {
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
+  const refreshControl = useRefreshControl(query.refetch);
   const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isError;
 
   return (
@@ -49,15 +41,7 @@ export function PagedList({ query, ...listProps }) {
       keyboardDismissMode="on-drag"
       onEndReached={canLoadNextPage ? () => query.fetchNextPage() : undefined}
       onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      refreshControl={refreshControl}
       ListFooterComponent={<NextPageStatus query={query} />}
       {...listProps}
     />

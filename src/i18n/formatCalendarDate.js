@@ -15,6 +15,22 @@ export function formatCalendarDate(language, date, today) {
   return formatWith(language, date, isCurrentYear ? 'd MMMM' : 'd MMMM y');
 }
 
+/** Returns "10 January 2027" for the day of an ISO `timestamp` in the phone's time zone. */
+export function formatTimestamp(language, timestamp) {
+  return formatWith(language, timestamp, 'd MMMM y');
+}
+
+/** Returns "3 – 10 January 2027", leaving out what the first day shares with the last. */
+export function formatTimestampRange(language, firstTimestamp, lastTimestamp) {
+  const isShared = (pattern) =>
+    formatWith(language, firstTimestamp, pattern) === formatWith(language, lastTimestamp, pattern);
+  const lastDay = formatTimestamp(language, lastTimestamp);
+  if (isShared('d M y')) return lastDay;
+  let firstPattern = 'd MMMM y';
+  if (isShared('y')) firstPattern = isShared('M') ? 'd' : 'd MMMM';
+  return `${formatWith(language, firstTimestamp, firstPattern)} – ${lastDay}`;
+}
+
 export function formatMonth(language, date) {
   return formatWith(language, date, 'LLLL y');
 }

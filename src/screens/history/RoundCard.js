@@ -6,29 +6,27 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { StarBadge } from '../../components/StarBadge';
 import { useIdentity } from '../../hooks/useIdentity';
-import { formatTimestamp } from '../../i18n/formatTimestamp';
+import { formatTimestampRange } from '../../i18n/formatCalendarDate';
+import { getMemberName } from '../../i18n/getMemberName';
 import { createThemedStyles, spacing } from '../../theme';
 import { formatRanges } from '../../utils/indexRanges';
-
-const PART_UNITS = { quran: 'juz', cevsen: 'bab' };
+import { getPartsReading } from '../../utils/roundProgress';
 
 function ReaderRow({ reader: { member, indexes }, book }) {
   const { t } = useTranslation('organiser');
   const { userId } = useIdentity();
-  const parts = t(`books:titles.${PART_UNITS[book]}`, {
+  const parts = t(`books:titles.${getPartsReading(book, indexes).unit}`, {
     count: indexes.length,
     ranges: formatRanges(indexes),
   });
   if (!member) {
-    const leading = <IconTile icon="person-outline" />;
-    return <ListRow title={t('history.formerMembers')} subtitle={parts} leading={leading} />;
+    return <ListRow title={t('history.formerMembers')} subtitle={parts} icon="person-outline" />;
   }
   const isOwn = member.userId === userId;
-  const name = member.displayName || t('unnamedMember', { number: member.turnOrder });
+  const name = getMemberName(t, member);
   return (
     <ListRow
       title={isOwn ? t('you') : name}
@@ -43,15 +41,12 @@ export function RoundCard({ round, book, isInitiallyExpanded, onShare }) {
   const { t, i18n } = useTranslation('organiser');
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const dates = [round.startedAt, round.completedAt].map((timestamp) =>
-    formatTimestamp(timestamp, i18n.language, 'short'),
-  );
 
   return (
     <Card style={styles.card}>
       <ListRow
         title={t('round', { number: round.number })}
-        subtitle={[...new Set(dates)].join(' – ')}
+        subtitle={formatTimestampRange(i18n.language, round.startedAt, round.completedAt)}
         leading={<StarBadge label={round.number} />}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
         aria-expanded={isExpanded}

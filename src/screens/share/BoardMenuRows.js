@@ -2,23 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
+import { useSharing } from '../../hooks/useSharing';
 import { useToday } from '../../hooks/useToday';
-import { showErrorToast } from '../../i18n/showErrorToast';
-import { useServices } from '../../runtime/RuntimeContext';
 import { formatProgressMessage } from './formatProgressMessage';
 
 /** Rows for the board's menu sheet, which `onClose` closes. */
 export function BoardMenuRows({ board, onClose }) {
   const { t } = useTranslation('organiser');
   const navigation = useNavigation();
-  const { sharing } = useServices();
+  const sharing = useSharing();
   const today = useToday();
 
   // iOS presents the share sheet from the menu's modal, so the menu closes afterwards.
   const shareProgress = () =>
     sharing
       .shareText(formatProgressMessage(t, board, today))
-      .then(onClose, (error) => showErrorToast(t, error));
+      .then(onClose);
 
   function openHistory() {
     onClose();

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { OrnamentDivider } from '../../components/OrnamentDivider';
 import { ProgressRing } from '../../components/ProgressRing';
 import { StarBadge } from '../../components/StarBadge';
-import { formatTimestamp } from '../../i18n/formatTimestamp';
+import { formatTimestamp } from '../../i18n/formatCalendarDate';
 import { radius, sizes, spacing } from '../../theme';
 import { fixedColors } from '../../theme/colors';
 
@@ -24,7 +24,7 @@ export function CompletionCard({ group, round, partCount, readerCount, ref }) {
   const details = [t('round', { number: round.number })];
   if (readerCount > 0) details.push(t('readerCount', { count: readerCount }));
   // A round completed by a queued mark has no completedAt until the server confirms it.
-  const date = formatTimestamp(round.completedAt ?? new Date().toISOString(), i18n.language);
+  const date = formatTimestamp(i18n.language, round.completedAt ?? new Date().toISOString());
 
   // Android can capture only a view that is not collapsed into its parent.
   return (

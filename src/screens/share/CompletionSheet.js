@@ -4,21 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { showErrorToast } from '../../i18n/showErrorToast';
-import { useServices } from '../../runtime/RuntimeContext';
+import { useSharing } from '../../hooks/useSharing';
 import { radius } from '../../theme';
 import { CompletionCard } from './CompletionCard';
 
 /** Shows the completion card and shares it as an image. */
 export function CompletionSheet({ group, round, partCount, readerCount, isVisible, onClose }) {
   const { t } = useTranslation('organiser');
-  const { sharing } = useServices();
+  const sharing = useSharing();
   const cardRef = useRef(null);
 
   const shareCard = () =>
     sharing
-      .shareView(cardRef, t('completion.fileName', { number: round.number }))
-      .catch((error) => showErrorToast(t, error));
+      .shareView(cardRef, t('completion.fileName', { number: round.number }));
 
   return (
     <Sheet isVisible={isVisible} title={t('completion.sheetTitle')} onClose={onClose}>

@@ -1,6 +1,7 @@
 import { getBookName } from '../../i18n/describeReading';
 import { getDayReached, getGroupPercentage } from '../../utils/hizbSchedule';
 import { formatRanges } from '../../utils/indexRanges';
+import { getPercentage } from '../../utils/roundProgress';
 
 const BAR_LENGTH = 10;
 
@@ -36,7 +37,7 @@ function listRoundLines(t, { group, round, parts }) {
 
   return [
     `${getBookName(t, group.book)} · ${t('organiser:round', { number: round.number })}`,
-    formatProgressBar(t, Math.floor((readCount * 100) / parts.length)),
+    formatProgressBar(t, getPercentage(readCount, parts.length)),
     t(`organiser:progress.read.${group.book}`, { readCount, partCount: parts.length }),
     '',
     describeRemainder(),
