@@ -55,8 +55,14 @@ class Group(TableModel, table=True):
             postgresql_ops={"search_name": "gin_trgm_ops"},
             postgresql_where=text("is_public"),
         ),
-        # Discover's order. With `search_name` included, a search term that is too short or too
-        # common for the trigram index is filtered during an index-only scan.
+        # For search terms without a trigram. Not partial, because the planner uses statistics on
+        # an index's expression only then, and needs them to tell common letters from rare ones.
+        Index(
+            "ix_groups_short_substrings",
+            text("list_short_substrings(search_name::text)"),
+            postgresql_using="gin",
+        ),
+        # Discover's order. A common search term is filtered during an index-only scan of these.
         *(
             Index(
                 name,

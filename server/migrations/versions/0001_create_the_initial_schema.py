@@ -44,6 +44,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("current_round_id", name=op.f("uq_groups_current_round_id")),
         sa.UniqueConstraint("invite_code", name=op.f("uq_groups_invite_code")),
     )
+    op.execute("""
+        CREATE FUNCTION list_short_substrings(name text) RETURNS text[]
+        LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
+            SELECT array_agg(substr(name, start, size))
+            FROM generate_series(1, length(name)) AS start, generate_series(1, 2) AS size
+        $$
+    """)
+    op.create_index(
+        "ix_groups_short_substrings",
+        "groups",
+        [sa.literal_column("list_short_substrings(search_name::text)")],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.create_index(
         "ix_groups_public_order",
         "groups",
@@ -308,5 +322,5 @@ def downgrade() -> None:
         "DROP TABLE solo_plan_segments, solo_plans, hizb_progress, positions, counters,"
         " live_sessions, parts, rounds, memberships, groups, users"
     )
-    op.execute("DROP FUNCTION update_has_open_parts")
+    op.execute("DROP FUNCTION list_short_substrings, update_has_open_parts")
     op.execute("DROP TYPE book, day_status, distribution_mode, language, part_state, round_status")

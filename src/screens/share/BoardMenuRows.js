@@ -15,9 +15,7 @@ export function BoardMenuRows({ board, onClose }) {
 
   // iOS presents the share sheet from the menu's modal, so the menu closes afterwards.
   const shareProgress = () =>
-    sharing
-      .shareText(formatProgressMessage(t, board, today))
-      .then(onClose);
+    sharing.shareText(formatProgressMessage(t, board, today)).then(onClose);
 
   function openHistory() {
     onClose();

@@ -15,8 +15,7 @@ export function CompletionSheet({ group, round, partCount, readerCount, isVisibl
   const cardRef = useRef(null);
 
   const shareCard = () =>
-    sharing
-      .shareView(cardRef, t('completion.fileName', { number: round.number }));
+    sharing.shareView(cardRef, t('completion.fileName', { number: round.number }));
 
   return (
     <Sheet isVisible={isVisible} title={t('completion.sheetTitle')} onClose={onClose}>
