@@ -117,3 +117,14 @@ describe('Hizb pages', () => {
 test('loadPage names an invalid page id', () => {
   expect(() => loadPage('quran:juz31:p1')).toThrow('quran:juz31:p1');
 });
+
+test('importing the app loads no text unit', () => {
+  jest.isolateModules(() => {
+    const { unitLoaders } = require('../../assets/texts/unitLoaders');
+    const loaders = Object.values(unitLoaders).flatMap((units) =>
+      Object.keys(units).map((unit) => jest.spyOn(units, unit)),
+    );
+    require('../App');
+    expect(loaders.filter((loader) => loader.mock.calls.length > 0)).toEqual([]);
+  });
+});

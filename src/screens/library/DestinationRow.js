@@ -27,7 +27,8 @@ function describeDestination(t, { unit, index }) {
     indexes: [index],
   });
   const isPrinted = unit === 'portion' && needsPrintedCopy(index);
-  return { title, detail: isPrinted ? `${detail}\n${t('library:needsPrintedCopy')}` : detail };
+  const lines = [...detail.split(' · '), ...(isPrinted ? [t('library:needsPrintedCopy')] : [])];
+  return { title, detail: lines.join('\n') };
 }
 
 /** A sura, juz, page, bab or portion that opens in the Reader with `sourceType`. */

@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { parsePageId } from '../../data/pages';
-import { findVersePageId, loadVerse } from '../../data/verses';
+import { findVersePageId, loadVerse, parseVerseKey } from '../../data/verses';
 import { describeVerse, getBookName } from '../../i18n/describeReading';
 import { ARABIC_LINE_HEIGHT_RATIO, arabicFonts, sizes, spacing, typography } from '../../theme';
 import { Excerpt } from './Excerpt';
@@ -68,6 +68,11 @@ export const VerseCard = memo(function VerseCard({
             compiledQuery={getFieldQuery('translation')}
             maxWordCount={MAX_TRANSLATION_WORD_COUNT}
           />
+        ) : null}
+        {parseVerseKey(verseKey).book === 'cevsen' && translation ? (
+          <AppText variant="caption" color="textMuted">
+            {t('library:sources.modelTitle')}
+          </AppText>
         ) : null}
       </Touchable>
       {onRemove && (

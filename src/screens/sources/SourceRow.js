@@ -16,7 +16,7 @@ export function SourceRow({ source }) {
   return (
     <View accessible style={styles.row}>
       <AppText variant="row">{t(`sources.names.${id}`)}</AppText>
-      <AppText color="primary">{credit}</AppText>
+      <AppText>{credit}</AppText>
       {details.map((detail) => (
         <AppText key={detail} variant="caption" color="textMuted">
           {detail}
