@@ -3,17 +3,23 @@ import { randomUUID } from 'expo-crypto';
 import { listIndexes } from '../utils/indexRanges';
 import { createPlanSegments, getSegmentReading } from '../utils/planSegments';
 
-/** `day` is a PlanDay, of which a solo plan needs only `source` and `reading`. */
+export function getMarkKey({ source, planDays }) {
+  if (source.type === 'plan') return `planMark:${source.planId}:${source.day}`;
+  return `hizbMark:${source.groupId}:${source.date}:${planDays}`;
+}
+
+/** The first argument is a PlanDay, of which a solo plan needs only `source` and `reading`. */
 export function buildMarkWrite({ source, reading, planDays }, isRead) {
+  const key = getMarkKey({ source, planDays });
   if (source.type === 'plan') {
     const { planId, day } = source;
     const payload = { planId, day, isRead, reading };
-    return { kind: 'planMark', key: `planMark:${planId}:${day}`, payload };
+    return { kind: 'planMark', key, payload };
   }
   const { groupId, date } = source;
   const readAt = isRead ? new Date().toISOString() : null;
   const payload = { groupId, date, planDays, readAt, reading };
-  return { kind: 'hizbMark', key: `hizbMark:${groupId}:${date}:${planDays}`, payload };
+  return { kind: 'hizbMark', key, payload };
 }
 
 /** Lists the writes that create a plan whose first `readDayCount` days are already read. */

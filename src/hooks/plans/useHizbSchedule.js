@@ -9,9 +9,9 @@ import { useHizbProgressQuery } from './useHizbProgressQuery';
 /**
  * The user's `progress` and `schedule` in one group; both are undefined until loaded.
  * The second argument is the user's plan as the group list or the board reports it. If the cached
- * progress disagrees, the user has just joined or has changed plan on another phone.
+ * progress disagrees, the user has just joined or has made a change on another phone.
  */
-export function useHizbSchedule(groupId, { hizbPlanDays, hizbStartDate }) {
+export function useHizbSchedule(groupId, { hizbPlanDays, hizbStartDate, hizbReadDates }) {
   const { queryClient } = useRuntime();
   const today = useToday();
   const query = useHizbProgressQuery();
@@ -20,9 +20,13 @@ export function useHizbSchedule(groupId, { hizbPlanDays, hizbStartDate }) {
   useEffect(() => {
     const queryKey = planKeys.hizbProgress();
     const cached = queryClient.getQueryData(queryKey)?.find((entry) => entry.groupId === groupId);
-    if (cached?.planDays === hizbPlanDays && cached.startDate === hizbStartDate) return;
+    const isCurrent =
+      cached?.planDays === hizbPlanDays &&
+      cached.startDate === hizbStartDate &&
+      (hizbReadDates ?? []).every((date) => cached.marks.some((mark) => mark.date === date));
+    if (isCurrent) return;
     queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-  }, [queryClient, groupId, hizbPlanDays, hizbStartDate]);
+  }, [queryClient, groupId, hizbPlanDays, hizbStartDate, hizbReadDates]);
 
   const schedule = useMemo(
     () => progress && createHizbSchedule(progress, today),

@@ -42,7 +42,7 @@ export function BoardScreen({ navigation, route }) {
       }
     >
       {group.book === 'hizb' ? (
-        <HizbBoard board={board} />
+        <HizbBoard board={board} onRefresh={boardQuery.refetch} />
       ) : (
         <RoundBoard key={round.id} board={board} onRefresh={boardQuery.refetch} />
       )}

@@ -12,6 +12,7 @@ import { TipCard } from '../../components/TipCard';
 import { HIZB_PORTION_COUNT } from '../../data/hizbPortions';
 import { useHizbSchedule } from '../../hooks/plans/useHizbSchedule';
 import { useIdentity } from '../../hooks/useIdentity';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useToday } from '../../hooks/useToday';
 import { getGroupPercentage, listMemberProgress } from '../../utils/hizbSchedule';
 import { DayCard } from '../plan/DayCard';
@@ -33,11 +34,11 @@ function GroupSummary({ members, schedule }) {
   const dotColors = Array.from({ length: HIZB_PORTION_COUNT }, (_, index) =>
     index < filledCount ? 'primary' : 'border',
   );
-  const facts = [{ icon: 'people-outline', text: t('memberCount', { count: members.length }) }];
+  const facts = [{ icon: 'people-outline', text: t('hizb.average') }];
   if (schedule?.currentDay) {
     const { dayNumber, planDays } = schedule.currentDay;
     const text = t('hizb.myDay', { day: dayNumber, dayCount: planDays });
-    facts.push({ icon: 'person-outline', color: 'goldText', text });
+    facts.push({ icon: 'today-outline', color: 'goldText', text });
   }
   return (
     <ScheduleSummary
@@ -50,7 +51,7 @@ function GroupSummary({ members, schedule }) {
 }
 
 /** The body and footer of a Hizb group's board. */
-export function HizbBoard({ board }) {
+export function HizbBoard({ board, onRefresh }) {
   const { t } = useTranslation('plans');
   const { userId } = useIdentity();
   const today = useToday();
@@ -59,6 +60,7 @@ export function HizbBoard({ board }) {
   const [isChangingPlan, setIsChangingPlan] = useState(false);
   const ownMember = board.members.find((member) => member.userId === userId);
   const { query, progress, schedule } = useHizbSchedule(board.group.id, ownMember);
+  const refreshControl = useRefreshControl(() => Promise.all([onRefresh(), query.refetch()]));
   const members = useMemo(
     () => listMemberProgress(board.members, { userId, progress }, today),
     [board.members, userId, progress, today],
@@ -66,14 +68,15 @@ export function HizbBoard({ board }) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={screenContentStyle}>
+      <ScrollView contentContainerStyle={screenContentStyle} refreshControl={refreshControl}>
         <SyncStatus />
         <TipCard tipId="hizbBoard" message={t('hizb.tip')} />
         <GroupSummary members={members} schedule={schedule} />
         {schedule ? (
           <>
             <DayCard schedule={schedule} />
-            <MissedDays days={schedule.missedDays} onSelect={setSelectedDay} />
+            {/* The list has no end, so the latest days come first. */}
+            <MissedDays days={[...schedule.missedDays].reverse()} onSelect={setSelectedDay} />
           </>
         ) : (
           <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />

@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
+import { getMemberName } from '../../i18n/getMemberName';
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import { ExpandableRows } from '../plan/ExpandableRows';
 
@@ -13,8 +14,8 @@ const INITIAL_ROW_COUNT = 8;
 
 function MemberRow({ member }) {
   const { t } = useTranslation('plans');
-  const { displayName, turnOrder, isOwn, planDays, dayReached } = member;
-  const name = displayName || t('unnamedMember', { number: turnOrder });
+  const { isOwn, planDays, dayReached } = member;
+  const name = getMemberName(t, member);
   const title = isOwn ? t('you') : name;
   const planName = t('hizb.planName', { days: planDays });
   const progressLabel = t('day.progress', { day: dayReached, dayCount: planDays });

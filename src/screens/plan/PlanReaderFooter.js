@@ -1,61 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { useIsMarkPending } from '../../hooks/plans/useIsMarkPending';
 import { useSourceDay } from '../../hooks/plans/useSourceDay';
-import { spacing } from '../../theme';
+import { describeReading } from '../../i18n/describeReading';
+import { MarkConfirmation } from '../reader/MarkConfirmation';
 import { NextReadingButton } from './NextReadingButton';
 import { useDayActions } from './useDayActions';
 
-/** The Reader's buttons for a day of a solo plan or a Hizb plan: Mark read, then Read ahead. */
-export function PlanReaderFooter({ source, viaPrint = false, onMarked }) {
+function ReadDayActions({ day, schedule }) {
   const { t } = useTranslation('plans');
   const navigation = useNavigation();
-  const { day, schedule } = useSourceDay(source);
-  const { markDay, undoDay } = useDayActions();
-  const goBack = () => navigation.goBack();
-
-  if (!day) return <Button variant="secondary" label={t('close')} onPress={goBack} />;
-
-  if (day.status !== 'read') {
-    const markRead = async () => {
-      if (await markDay(day)) onMarked?.();
-    };
-    const label = t(viaPrint ? 'day.markPrint' : 'day.mark');
-    return <Button icon="checkmark-circle-outline" label={label} onPress={markRead} />;
-  }
+  const { undoDay } = useDayActions();
+  const isPending = useIsMarkPending(day);
+  const { type, planId } = day.source;
 
   // Changing the parameters keeps the Reader mounted, and with it a hosted live session.
-  const openInPlace = (nextDay) =>
-    navigation.replaceParams({ reading: nextDay.reading, source: nextDay.source });
+  const openInReader = ({ reading, source }) => navigation.replaceParams({ reading, source });
 
   return (
     <>
-      <View style={styles.status}>
-        <Icon name="checkmark-circle" color="primary" />
-        <AppText variant="row" color="primary" aria-live="polite" style={styles.label}>
-          {schedule.isComplete && source.type === 'plan'
-            ? t('complete.title')
-            : t('day.isRead', { day: day.dayNumber })}
-        </AppText>
-        <Button variant="plain" label={t('undo')} onPress={() => undoDay(day)} />
-      </View>
-      {schedule.isComplete && source.type === 'plan' ? (
-        <Button
-          label={t('done')}
-          onPress={() => navigation.popTo('Plan', { planId: source.planId })}
-        />
+      <MarkConfirmation
+        title={describeReading(t, day.reading).title}
+        isPending={isPending}
+        onUndo={() => undoDay(day)}
+      />
+      {type === 'plan' && schedule.isComplete ? (
+        <Button label={t('done')} onPress={() => navigation.popTo('Plan', { planId })} />
       ) : (
-        <NextReadingButton schedule={schedule} onOpen={openInPlace} />
+        <NextReadingButton schedule={schedule} onOpen={openInReader} />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.sm },
-  label: { flex: 1 },
-});
+/** The Reader's buttons for a day of a solo plan or a Hizb plan: Mark read, then Read ahead. */
+export function PlanReaderFooter({ source, viaPrint }) {
+  const { t } = useTranslation('plans');
+  const navigation = useNavigation();
+  const { day, schedule } = useSourceDay(source);
+  const { markDay } = useDayActions();
+
+  if (!day) {
+    return <Button variant="secondary" label={t('close')} onPress={() => navigation.goBack()} />;
+  }
+  if (day.status === 'read') return <ReadDayActions day={day} schedule={schedule} />;
+  return (
+    <Button
+      icon="checkmark-circle-outline"
+      label={t(viaPrint ? 'day.markPrint' : 'day.mark')}
+      onPress={() => markDay(day)}
+    />
+  );
+}

@@ -12,6 +12,7 @@ import { SyncStatus } from '../../components/SyncStatus';
 import { TipCard } from '../../components/TipCard';
 import { useDeletePlanMutation } from '../../hooks/plans/planMutations';
 import { usePlansQuery } from '../../hooks/plans/usePlansQuery';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useToday } from '../../hooks/useToday';
 import { showToast } from '../../store/useToastStore';
 import { createSoloSchedule } from '../../utils/planSchedule';
@@ -26,10 +27,11 @@ import { useDayActions } from './useDayActions';
 
 const SKELETON_HEIGHTS = [146, 146, 260];
 
-function PlanDetails({ plan, deletion, navigation }) {
+function PlanDetails({ plan, deletion, onRefresh, navigation }) {
   const { t } = useTranslation('plans');
   const today = useToday();
   const { openDay } = useDayActions();
+  const refreshControl = useRefreshControl(onRefresh);
   const [selectedDay, setSelectedDay] = useState(null);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const schedule = useMemo(() => createSoloSchedule(plan, today), [plan, today]);
@@ -45,7 +47,11 @@ function PlanDetails({ plan, deletion, navigation }) {
   );
 
   return (
-    <Screen title={t(`plan.name.${plan.book}`, { days: plan.days })} footer={footer}>
+    <Screen
+      title={t(`plan.name.${plan.book}`, { days: plan.days })}
+      footer={footer}
+      refreshControl={refreshControl}
+    >
       <SyncStatus />
       {schedule.isComplete ? (
         <PlanCompletion book={plan.book} />
@@ -106,10 +112,18 @@ export function PlanScreen({ route, navigation }) {
 
   if (plan) {
     const deletion = { deletePlan, isPending, error };
-    return <PlanDetails plan={plan} deletion={deletion} navigation={navigation} />;
+    return (
+      <PlanDetails
+        plan={plan}
+        deletion={deletion}
+        onRefresh={query.refetch}
+        navigation={navigation}
+      />
+    );
   }
   return (
     <Screen title={t('plan.title')}>
+      <SyncStatus />
       {!query.data && <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />}
       {query.data && isIdle && (
         <EmptyState icon="calendar-outline" title={t('gone.title')} message={t('gone.message')}>

@@ -4,6 +4,8 @@ import { useFormatDate } from '../../hooks/useFormatDate';
 import { DAY_STYLES } from './dayStyles';
 import { ScheduleSummary } from './ScheduleSummary';
 
+const MIN_DOT_COUNT = 24;
+
 export function PlanSummary({ schedule }) {
   const { t } = useTranslation('plans');
   const formatDate = useFormatDate();
@@ -15,6 +17,8 @@ export function PlanSummary({ schedule }) {
     return t('plan.daysLeft', { count: missedDays.length });
   }
 
+  // A short plan gets several dots a day, so that they still form a ring.
+  const dotsPerDay = Math.ceil(MIN_DOT_COUNT / days.length);
   const finishDate = formatDate(days[days.length - 1].date);
   const facts = [
     { icon: DAY_STYLES.read.icon, text: t('plan.daysRead', { count: readCount }) },
@@ -28,7 +32,7 @@ export function PlanSummary({ schedule }) {
 
   return (
     <ScheduleSummary
-      dotColors={days.map((day) => DAY_STYLES[day.status].dot)}
+      dotColors={days.flatMap((day) => Array(dotsPerDay).fill(DAY_STYLES[day.status].dot))}
       percentage={Math.floor((readCount * 100) / days.length)}
       title={getTitle()}
       facts={facts.filter(Boolean)}

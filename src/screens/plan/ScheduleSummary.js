@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -9,10 +9,13 @@ import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 
 const RING_SIZE = 112;
 const MIN_TEXT_WIDTH = 150;
+// Too wide to stand beside the ring on a phone, and narrow enough for the card at 320 points.
+const STACKED_TEXT_WIDTH = 250;
 
 /** A percentage in a ring, beside `title` and `facts`, each `{ icon, text, color }`. */
 export function ScheduleSummary({ dotColors, percentage, title, facts }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card accessible style={styles.card}>
       <ProgressRing dotColors={dotColors} size={RING_SIZE}>
@@ -20,7 +23,12 @@ export function ScheduleSummary({ dotColors, percentage, title, facts }) {
           {t('percentage', { value: percentage })}
         </AppText>
       </ProgressRing>
-      <View style={styles.texts}>
+      <View
+        style={[
+          styles.texts,
+          { minWidth: Math.min(MIN_TEXT_WIDTH * fontScale, STACKED_TEXT_WIDTH) },
+        ]}
+      >
         <AppText variant="figure">{title}</AppText>
         {facts.map(({ icon, text, color = 'primary' }) => (
           <View key={icon} style={styles.fact}>
@@ -43,7 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
   },
-  texts: { flex: 1, minWidth: MIN_TEXT_WIDTH, gap: spacing.xs },
+  texts: { flex: 1, gap: spacing.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   factText: { flex: 1 },
 });

@@ -13,7 +13,7 @@ export const DAY_STYLES = {
     fill: 'dangerTint',
     border: 'dangerTint',
     text: 'danger',
-    dot: 'danger',
+    dot: 'border',
   },
   upcoming: { icon: null, fill: 'card', border: 'border', text: 'text', dot: 'border' },
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import { useMarkDayMutation } from '../../hooks/plans/planMutations';
@@ -16,6 +17,7 @@ export function useDayActions() {
   async function setDayRead(day, isRead) {
     try {
       await saveMark({ day, isRead });
+      if (isRead) Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       return true;
     } catch (error) {
       showErrorToast(t, error);

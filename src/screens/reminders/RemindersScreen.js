@@ -20,14 +20,17 @@ export function RemindersScreen() {
   const isBlocked =
     permissionState === 'denied' || (permissionState === 'undetermined' && hasEnabledReminder);
 
-  async function toggleReminder(book, isEnabled) {
-    const needsPrompt = isEnabled && permissionState === 'undetermined';
+  function requestPermission() {
     // An unknown state keeps the banner hidden behind the system's prompt.
-    if (needsPrompt) setPermissionState(null);
+    setPermissionState(null);
+    notifier
+      .requestPermission({ channelName: t('channelName') })
+      .then(setPermissionState, () => setPermissionState('undetermined'));
+  }
+
+  function toggleReminder(book, isEnabled) {
+    if (isEnabled && permissionState === 'undetermined') requestPermission();
     updateReminder(book, { isEnabled });
-    if (needsPrompt) {
-      setPermissionState(await notifier.requestPermission({ channelName: t('channelName') }));
-    }
   }
 
   const showSettingsError = () => showToast({ message: t('settingsFailed') });
