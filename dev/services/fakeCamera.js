@@ -7,7 +7,7 @@ export function createFakeCamera({ permission = 'granted' } = {}) {
 
   function QrScanner({ onScan, style }) {
     useEffect(() => subscribeToScans(onScan), [onScan]);
-    return <View style={style} />;
+    return <View testID="qr-scanner" style={style} />;
   }
 
   function subscribeToScans(listener) {

@@ -18,7 +18,11 @@ export function Banner({
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[fill] }]} {...viewProps}>
+    <View
+      style={[styles.banner, { backgroundColor: colors[fill] }]}
+      accessible={!action}
+      {...viewProps}
+    >
       <Icon name={icon} color={content} />
       <View style={styles.texts}>
         {title ? <AppText variant="row">{title}</AppText> : null}

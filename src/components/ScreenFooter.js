@@ -1,11 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { setFooterHeight } from '../store/useToastStore';
 import { createThemedStyles, sizes, spacing } from '../theme';
 
 export function ScreenFooter({ children }) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setFooterHeight(height);
+    return () => setFooterHeight(0);
+  }, [isFocused, height]);
+
   return (
-    <View style={styles.footer}>
+    <View style={styles.footer} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <View style={styles.content}>{children}</View>
     </View>
   );

@@ -9,13 +9,13 @@ import { Touchable } from './Touchable';
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 8000;
-const FOOTER_HEIGHT = sizes.button + 2 * spacing.md;
 
 /** Draws the current toast above the screen's footer. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const footerHeight = useToastStore((state) => state.footerHeight);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -32,7 +32,7 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.toast, { bottom: insets.bottom + FOOTER_HEIGHT + spacing.sm }]}>
+    <View style={[styles.toast, { bottom: insets.bottom + footerHeight + spacing.sm }]}>
       <AppText color="background" style={styles.message}>
         {toast.message}
       </AppText>

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const useToastStore = create(() => ({ toast: null }));
+export const useToastStore = create(() => ({ toast: null, footerHeight: 0 }));
 
 /** Shows `message` briefly. `action` is an optional `{ label, onPress }`. */
 export function showToast({ message, action }) {
@@ -9,4 +9,9 @@ export function showToast({ message, action }) {
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+/** Records the height of the focused screen's footer, which a toast must not cover. */
+export function setFooterHeight(footerHeight) {
+  useToastStore.setState({ footerHeight });
 }
