@@ -50,7 +50,7 @@ body {
   padding: 32px 16px 16px;
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.5 -apple-system, Roboto, Inter, system-ui, sans-serif;
+  font: 1rem/1.5 system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 
