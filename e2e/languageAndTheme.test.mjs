@@ -3,7 +3,14 @@ import fs from 'node:fs';
 import { test } from 'node:test';
 
 import { createHizbGroup, createPlan } from '../dev/scripts/planApiClient.mjs';
-import { createGroup, createUser, openPhone } from './support/index.mjs';
+import {
+  createGroup,
+  createUser,
+  listIndexes,
+  markPartsRead,
+  openPhone,
+  startNextRound,
+} from './support/index.mjs';
 import { createTranslator } from './support/translations.mjs';
 
 const DARK_BACKGROUND = 'rgb(26, 26, 46)';
@@ -32,7 +39,10 @@ function readVisibleContent() {
 
 test('acceptance 12: every screen and tip is in Dutch with the dark palette', async () => {
   const user = await createUser('Ayşe');
-  const { id: groupId } = await createGroup(user, { isPublic: true });
+  const group = await createGroup(user, { isPublic: true });
+  const groupId = group.id;
+  await markPartsRead(user, group, listIndexes(1, 30));
+  await startNextRound(user, group);
   const [hizbGroup, plan] = [await createHizbGroup(user), await createPlan(user)];
   const reading = { book: 'quran', unit: 'juz', indexes: [7] };
   const routes = [

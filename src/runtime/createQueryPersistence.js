@@ -47,7 +47,7 @@ export function createQueryPersistence({ queryClient, storage, getUserId }) {
     }, SAVE_DELAY_MS);
   }
 
-  async function start() {
+  async function restoreQueries() {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
     for (const [key, value] of await storage.multiGet(keys)) {
       const { version, userId, queryKey, data } = JSON.parse(value);
@@ -56,6 +56,11 @@ export function createQueryPersistence({ queryClient, storage, getUserId }) {
       if (isUsable) queryClient.setQueryData(queryKey, data, { updatedAt: 1 });
       storedData.set(key, isUsable ? data : null);
     }
+  }
+
+  async function start() {
+    // The cache can be refetched, so an unreadable one must not stop the app from starting.
+    await restoreQueries().catch((error) => console.warn('Reading the query cache failed', error));
     unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
       if (type === 'updated' || type === 'removed') scheduleSave();
     });

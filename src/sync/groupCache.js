@@ -1,7 +1,10 @@
 import { groupKeys } from '../api/queryKeys';
-import { applyChangedParts, mergeBoards } from '../utils/boardChanges';
+import { applyChangedParts, applyMarkToSummary, mergeBoards } from '../utils/boardChanges';
 import { refetchQuery } from './refetchQuery';
 import { updateQueryData } from './updateQueryData';
+
+const LIST_REFETCH_DELAY_MS = 500;
+const clientsAwaitingListRefetch = new WeakSet();
 
 export function getCachedBoard(queryClient, groupId) {
   return queryClient.getQueryData(groupKeys.board(groupId));
@@ -32,6 +35,18 @@ export function storeParts(queryClient, groupId, parts) {
   queryClient.setQueryData(queryKey, applyChangedParts(board, parts), { updatedAt: dataUpdatedAt });
 }
 
+export function storeMarkInGroupList(queryClient, mark) {
+  const queryKey = groupKeys.list();
+  if (queryClient.getQueryData(queryKey)) {
+    // A fetch in flight may predate the mark. The scheduled one takes its place.
+    queryClient.cancelQueries({ queryKey, exact: true });
+    queryClient.setQueryData(queryKey, (groups) =>
+      groups.map((group) => applyMarkToSummary(group, mark)),
+    );
+  }
+  scheduleGroupListRefetch(queryClient);
+}
+
 export function storeBoard(queryClient, board) {
   queryClient.setQueryData(groupKeys.board(board.group.id), (cachedBoard) =>
     mergeBoards(board, cachedBoard),
@@ -54,6 +69,16 @@ export function removeGroupFromList(queryClient, groupId) {
 
 export function refetchGroupList(queryClient) {
   return refetchQuery(queryClient, groupKeys.list());
+}
+
+/** For changes that come in bursts, such as 34 marks: all within the delay share one request. */
+export function scheduleGroupListRefetch(queryClient) {
+  if (clientsAwaitingListRefetch.has(queryClient)) return;
+  clientsAwaitingListRefetch.add(queryClient);
+  setTimeout(() => {
+    clientsAwaitingListRefetch.delete(queryClient);
+    refetchGroupList(queryClient);
+  }, LIST_REFETCH_DELAY_MS);
 }
 
 export function refetchBoard(queryClient, groupId) {

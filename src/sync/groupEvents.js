@@ -1,5 +1,10 @@
 import { zPartPublic } from '../api/generated/zod.gen';
-import { refetchGroup, refetchGroupList, removeGroupFromList, storeParts } from './groupCache';
+import {
+  refetchGroup,
+  removeGroupFromList,
+  scheduleGroupListRefetch,
+  storeParts,
+} from './groupCache';
 
 /** Keeps the cache current with the events of every joined room. Returns the unsubscribers. */
 export function listenForGroupEvents({ realtime, queryClient }) {
@@ -7,7 +12,7 @@ export function listenForGroupEvents({ realtime, queryClient }) {
     realtime.on('part:changed', (event) => {
       const { success, data: part } = zPartPublic.safeParse(event);
       if (success) storeParts(queryClient, event.groupId, [part]);
-      refetchGroupList(queryClient);
+      scheduleGroupListRefetch(queryClient);
     }),
     realtime.on('board:refresh', ({ groupId }) => refetchGroup(queryClient, groupId)),
     realtime.on('group:closed', ({ groupId }) => {

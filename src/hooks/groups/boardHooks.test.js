@@ -154,6 +154,20 @@ test('a mark counts when its claim is still in flight', async () => {
   expect((await getServerPart(5)).state).toBe('read');
 });
 
+test('a burst of events refetches the group list once', async () => {
+  const result = renderWithRuntime(useGroupsQuery);
+  await waitFor(() => expect(socket.emittedEvents).toHaveLength(1));
+  await waitForFetches();
+  await claimParts(member, group, [1, 2, 3]);
+  const { parts } = await getBoard(user, group);
+  phone.requests.length = 0;
+
+  parts.forEach((part) => socket.receiveEvent('part:changed', { ...part, groupId }));
+
+  await waitFor(() => expect(result.current.data[0].claimedCount).toBe(3));
+  expect(phone.requests).toEqual(['GET /api/groups']);
+});
+
 test("the group list caches the board that holds the user's parts", async () => {
   await claimParts(user, group, [7]);
 

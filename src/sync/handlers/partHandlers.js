@@ -1,15 +1,12 @@
-import { groupKeys } from '../../api/queryKeys';
-import { applyMarkToSummary } from '../../utils/boardChanges';
 import { getPartsReading } from '../../utils/roundProgress';
 import {
   getCachedBoard,
   refetchBoard,
   refetchGroup,
-  refetchGroupList,
+  storeMarkInGroupList,
   storeParts,
 } from '../groupCache';
 import { PART_MARK_KIND } from '../partMarks';
-import { updateQueryData } from '../updateQueryData';
 
 const REFUSAL_REASONS = {
   part_taken: 'taken',
@@ -33,10 +30,7 @@ export const partHandlers = {
 
     onConfirmed(part, mark, { queryClient }) {
       storeParts(queryClient, mark.groupId, [part]);
-      updateQueryData(queryClient, groupKeys.list(), (groups) =>
-        groups.map((group) => applyMarkToSummary(group, mark)),
-      );
-      refetchGroupList(queryClient);
+      storeMarkInGroupList(queryClient, mark);
       const board = getCachedBoard(queryClient, mark.groupId);
       if (board && isRoundStatusStale(board)) refetchBoard(queryClient, mark.groupId);
     },
