@@ -46,7 +46,7 @@ function listCommands({ lanAddress, ports, lanApiUrl, localApiUrl, previewUrl },
     {
       name: 'worker',
       command:
-        '.venv/bin/python -m celery --app halka.jobs --quiet worker --beat --concurrency 1 --schedule ../.cache/celerybeat-schedule',
+        '.venv/bin/python -m celery --app halka.jobs --quiet worker --beat --pool solo --schedule ../.cache/celerybeat-schedule',
       ...serverOptions,
     },
     {
