@@ -4,6 +4,7 @@ import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import cache
 from pathlib import Path
 from typing import Any
 
@@ -11,14 +12,25 @@ import psycopg
 from sqlalchemy import make_url
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
-# Only the server address and credentials are used; the named database is never touched.
-BASE_URL = make_url(os.environ.get("DATABASE_URL") or "postgresql://localhost")
 
 Database = psycopg.Connection[tuple[Any, ...]]
 
 
+@cache
+def find_server_url() -> str:
+    """The PostgreSQL server to use. The database that DATABASE_URL names is never touched."""
+    if url := os.environ.get("DATABASE_URL"):
+        return url
+    try:
+        psycopg.connect("postgresql://localhost/postgres").close()
+    except psycopg.OperationalError:
+        # Debian and Ubuntu authenticate a local user without a password only on the Unix socket.
+        return "postgresql://"
+    return "postgresql://localhost"
+
+
 def build_database_url(name: str) -> str:
-    return BASE_URL.set(database=name).render_as_string(hide_password=False)
+    return make_url(find_server_url()).set(database=name).render_as_string(hide_password=False)
 
 
 def execute_maintenance_statement(statement: str) -> None:

@@ -1,9 +1,10 @@
 """Joining, leaving and removal."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import func
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from halka.books import Book
@@ -77,27 +78,28 @@ async def add_member(
     publish_board_refresh(session, group.id)
 
 
-async def end_membership(session: AsyncSession, group: Group, user_id: UUID) -> None:
-    """Takes a member out of a locked group, and deletes the group if it was the last."""
-    publish_group_closed(session, group.id, user_id)
-    successor_id = await session.scalar(
-        select(Membership.user_id)
-        .where(Membership.group_id == group.id, Membership.user_id != user_id)
-        .order_by(col(Membership.turn_order))
-        .limit(1)
-    )
-    if successor_id is None:
-        await session.delete(group)
-        return
-    if group.admin_id == user_id:
-        group.admin_id = successor_id
-    await reopen_claimed_parts(session, group, user_id)
+async def end_memberships(session: AsyncSession, groups: Sequence[Group], user_id: UUID) -> None:
+    """Takes a member out of locked groups, passes on admin rights and deletes emptied groups."""
+    group_ids = [group.id for group in groups]
+    await reopen_claimed_parts(session, [group.current_round_id for group in groups], user_id)
     await session.exec(
         delete(Membership).where(
-            col(Membership.group_id) == group.id, col(Membership.user_id) == user_id
+            col(Membership.group_id).in_(group_ids), col(Membership.user_id) == user_id
         )
     )
-    publish_board_refresh(session, group.id)
+    # The admin's foreign key is checked at commit, so it may dangle between these statements.
+    has_lost_admin = col(Group.id).in_(group_ids) & (col(Group.admin_id) == user_id)
+    member_ids = select(Membership.user_id).where(Membership.group_id == Group.id)
+    successor_id = member_ids.order_by(col(Membership.turn_order)).limit(1).scalar_subquery()
+    await session.exec(delete(Group).where(has_lost_admin, ~member_ids.exists()))
+    await session.exec(update(Group).where(has_lost_admin).values(admin_id=successor_id))
+    for group_id in group_ids:
+        publish_group_closed(session, group_id, user_id)
+        publish_board_refresh(session, group_id)
+
+
+async def end_membership(session: AsyncSession, group: Group, user_id: UUID) -> None:
+    await end_memberships(session, [group], user_id)
 
 
 async def remove_member(

@@ -123,11 +123,11 @@ async def assign_next_share(session: AsyncSession, group: Group, user_id: UUID) 
             return
 
 
-async def reopen_claimed_parts(session: AsyncSession, group: Group, user_id: UUID) -> None:
+async def reopen_claimed_parts(session: AsyncSession, round_ids: list[UUID], user_id: UUID) -> None:
     await session.exec(
         update(Part)
         .where(
-            col(Part.round_id) == group.current_round_id,
+            col(Part.round_id).in_(round_ids),
             col(Part.claimed_by) == user_id,
             col(Part.state) == PartState.CLAIMED,
         )

@@ -7,7 +7,7 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from halka.errors import IdentityConflictError, RecoveryCodeNotFoundError
-from halka.groups.memberships import end_membership
+from halka.groups.memberships import end_memberships
 from halka.groups.models import Group, Membership
 from halka.live_sessions.service import delete_hosted_sessions
 from halka.realtime.events import publish_board_refresh, publish_user_deleted
@@ -79,10 +79,10 @@ async def delete_user(session: AsyncSession, user: User) -> None:
         return
     groups = await lock_affected_groups(session, user.id)
     joined_group_ids = await list_group_ids(session, user.id)
+    joined_groups = [group for group in groups if group.id in joined_group_ids]
+    await end_memberships(session, joined_groups, user.id)
     for group in groups:
-        if group.id in joined_group_ids:
-            await end_membership(session, group, user.id)
-        else:
+        if group.id not in joined_group_ids:
             publish_board_refresh(session, group.id)
     await session.exec(
         update(Part)
@@ -90,6 +90,5 @@ async def delete_user(session: AsyncSession, user: User) -> None:
         .values(claimed_by=None, claimed_at=None, version=col(Part.version) + 1)
     )
     await delete_hosted_sessions(session, user.id)
-    await session.flush()
     await session.delete(user)
     publish_user_deleted(session, user.id)
