@@ -27,6 +27,8 @@ MEMBER_OPERATIONS = NON_MEMBER_OPERATIONS | {
     "undoPartRead",
     "markHizbDay",
     "changeHizbPlan",
+    "listCompletedRounds",
+    "createReport",
 }
 
 GROUP_OPERATIONS = [operation for operation in OPERATIONS if operation.is_group_scoped]
