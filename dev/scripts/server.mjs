@@ -52,6 +52,8 @@ export async function startServer({ variables, ...settings }) {
       `--port=${port}`,
       '--log-level=warning',
       '--no-access-log',
+      // Clients reuse idle connections, and one that the server closes first fails with EPIPE.
+      '--timeout-keep-alive=600',
       '--ws-per-message-deflate=false',
     ],
     {
