@@ -50,6 +50,7 @@ const isMicrophoneOpen = ({ page }) =>
 
 async function joinByLink(code, options) {
   const phone = await openPhone({ user: await createUser('Ali'), path: `/j/${code}`, ...options });
+  await phone.getButton(phone.t('groups:join.listen')).click();
   await phone.getButton(phone.t('live:listen.leave')).waitFor();
   return phone;
 }
@@ -59,6 +60,7 @@ test("acceptance 8: a listener enters the code and follows the host's page", asy
   const listener = await openPhone({ user: await createUser('Ali') });
   await listener.navigate('Join');
   await listener.page.getByRole('textbox').last().fill(host.code.toLowerCase());
+  await listener.getButton(listener.t('groups:join.listen')).click();
   await waitForPage(listener, 1);
 
   await turnPage(host);

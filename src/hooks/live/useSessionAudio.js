@@ -1,17 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useRuntime, useServices } from '../../runtime/RuntimeContext';
 import { sendUntilAccepted } from './sendUntilAccepted';
 import { isFinished } from './sessionReducer';
 
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
+function useIsForeground() {
+  const [appState, setAppState] = useState(AppState.currentState);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', setAppState);
+    return () => subscription.remove();
+  }, []);
+  return appState !== 'background';
 }
-
-const getIsForeground = () => AppState.currentState !== 'background';
 
 /**
  * Plays the host's voice while the screen is in front. `room` is from `useSessionRoom`.
@@ -23,7 +25,7 @@ export function useSessionAudio(code, room) {
   const [status, setStatus] = useState('on');
   const playbackRef = useRef(null);
   const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(subscribeToAppState, getIsForeground);
+  const isForeground = useIsForeground();
   const isJoined = room.status === 'joined';
   const isInSession = room.joinCount > 0 && !isFinished(room.status);
   const isPlaying = status === 'on' && isFocused && isForeground && isInSession;
