@@ -123,6 +123,18 @@ test('a reconnecting listener lands on the current page', async () => {
   await waitForPage(listener, 3);
 });
 
+test("the host's verse on a long, distant page scrolls into view", async () => {
+  const listener = await openListenerPhone(openPhone, { width: 320 });
+
+  await listener.host.send('session:page', { page: 'quran:juz1:p3', verseKey: 'quran:2:16' });
+
+  const verse = listener.page.getByTestId('verse-quran:2:16');
+  await waitUntil(async () => {
+    const box = await verse.boundingBox();
+    return box?.x >= 0 && box.x < 320 && box.y > 0 && box.y < 450;
+  });
+});
+
 test('leaving the Reader asks first and ends the session', async () => {
   const host = await openHostPhone(openPhone);
   const user = await createUser('Ali');

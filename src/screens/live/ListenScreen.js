@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -9,6 +10,7 @@ import { parsePageId } from '../../data/pages';
 import { useFollowedPage } from '../../hooks/live/useFollowedPage';
 import { useSessionAudio } from '../../hooks/live/useSessionAudio';
 import { useSessionRoom } from '../../hooks/live/useSessionRoom';
+import { spacing } from '../../theme';
 import { parseInviteCode } from '../../utils/codes';
 import { ReaderView } from '../reader/ReaderView';
 import { BOOK_READINGS } from './bookReadings';
@@ -45,21 +47,30 @@ function SessionListener({ code }) {
       pageId={pageId}
       onPageChange={changePage}
       highlightedVerseKey={room.verseKey}
-      footer={
-        <>
-          <TipCard tipId="listen" message={t('listen.tip')} />
-          {audio.status === 'failed' && (
-            <Banner role="alert" icon="volume-mute-outline" message={t('listen.soundFailed')} />
-          )}
-          {!isFollowing && (
+      // Above the pages, so that the page buttons do not move between two taps.
+      notice={
+        <View style={styles.notices}>
+          {isFollowing ? (
+            <TipCard tipId="listen" message={t('listen.tip')} />
+          ) : (
             <Button
               label={t('listen.backToHost')}
               icon="arrow-undo-outline"
               onPress={returnToHost}
             />
           )}
-          <ListenerBar room={room} audio={audio} onLeave={() => navigation.goBack()} />
-        </>
+          {audio.status === 'failed' && (
+            <Banner role="alert" icon="volume-mute-outline" message={t('listen.soundFailed')} />
+          )}
+        </View>
+      }
+      footer={
+        <ListenerBar
+          room={room}
+          audio={audio}
+          isFollowing={isFollowing}
+          onLeave={() => navigation.goBack()}
+        />
       }
     />
   );
@@ -75,3 +86,7 @@ export function ListenScreen({ route }) {
     </StateScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LiveBar, LiveBarButton } from './LiveBar';
 
-function describeStatus(t, room, isSoundOn) {
+function describeStatus(t, { room, isSoundOn, isFollowing }) {
   if (room.status === 'reconnecting') {
     return {
       icon: 'cloud-offline-outline',
@@ -30,16 +30,16 @@ function describeStatus(t, room, isSoundOn) {
   return {
     icon: 'radio',
     iconColor: 'primary',
-    title: t('listen.following'),
+    title: t(isFollowing ? 'listen.following' : 'listen.browsing'),
     caption: t(room.audioOn ? 'listen.soundIsOff' : 'listen.hostMicrophoneOff'),
   };
 }
 
-export function ListenerBar({ room, audio, onLeave }) {
+export function ListenerBar({ room, audio, isFollowing, onLeave }) {
   const { t } = useTranslation('live');
   const isSoundOn = audio.status === 'on';
   return (
-    <LiveBar {...describeStatus(t, room, isSoundOn)}>
+    <LiveBar {...describeStatus(t, { room, isSoundOn, isFollowing })}>
       <LiveBarButton
         icon={isSoundOn ? 'volume-high' : 'volume-mute-outline'}
         label={t(isSoundOn ? 'listen.mute' : 'listen.unmute')}

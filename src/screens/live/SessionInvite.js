@@ -5,22 +5,13 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { CodeCard } from '../../components/CodeCard';
 import { useCopyText } from '../../hooks/useCopyText';
-import { showErrorToast } from '../../i18n/showErrorToast';
-import { useServices } from '../../runtime/RuntimeContext';
+import { useSharing } from '../../hooks/useSharing';
 
 /** The session's code, link and QR image, with the ways to pass them on. */
 export function SessionInvite({ session: { code, url }, onDone }) {
   const { t } = useTranslation('live');
-  const { sharing } = useServices();
+  const { shareText } = useSharing();
   const copyText = useCopyText();
-
-  async function shareInvitation() {
-    try {
-      await sharing.shareText(t('invite.message', { code, url }));
-    } catch (error) {
-      showErrorToast(t, error);
-    }
-  }
 
   return (
     <>
@@ -33,7 +24,7 @@ export function SessionInvite({ session: { code, url }, onDone }) {
           label={t('share')}
           icon="share-outline"
           variant="secondary"
-          onPress={shareInvitation}
+          onPress={() => shareText(t('invite.message', { code, url }))}
         />
         <Button
           label={t('invite.copyLink')}
