@@ -1,16 +1,17 @@
-/** Starts the server, the job worker, the browser preview and Expo. When one exits, all stop. */
+/** Starts the server, its worker, a mail sink, the preview and Expo. When one exits, all stop. */
 import fs from 'node:fs';
 import path from 'node:path';
 
 import concurrently from 'concurrently';
 
 import { prepareDevelopmentDatabase } from './database.mjs';
+import { createMailVariables, PRINT_MAIL_PATH } from './mail.mjs';
 import { findFreePort, getLanAddress } from './network.mjs';
 import { DEV_DIRECTORY, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths.mjs';
 import { runScript } from './runScript.mjs';
 import { createServerVariables, waitForUrl } from './server.mjs';
 
-const PREFERRED_PORTS = { api: 8000, expo: 8081, preview: 8082 };
+const PREFERRED_PORTS = { api: 8000, mail: 8025, expo: 8081, preview: 8082 };
 const KILL_TIMEOUT_MS = 5000;
 
 async function findAddresses() {
@@ -31,11 +32,14 @@ async function findAddresses() {
 function listCommands({ lanAddress, ports, lanApiUrl, localApiUrl, previewUrl }, databaseUrl) {
   const serverOptions = {
     cwd: SERVER_DIRECTORY,
-    env: createServerVariables({
-      databaseUrl,
-      publicUrl: lanApiUrl,
-      previewUrls: [previewUrl, `http://127.0.0.1:${ports.preview}`],
-    }),
+    env: {
+      ...createServerVariables({
+        databaseUrl,
+        publicUrl: lanApiUrl,
+        previewUrls: [previewUrl, `http://127.0.0.1:${ports.preview}`],
+      }),
+      ...createMailVariables(ports.mail),
+    },
   };
   return [
     {
@@ -48,6 +52,11 @@ function listCommands({ lanAddress, ports, lanApiUrl, localApiUrl, previewUrl },
       command:
         '.venv/bin/python -m celery --app halka.jobs --quiet worker --beat --pool solo --schedule ../.cache/celerybeat-schedule',
       ...serverOptions,
+    },
+    {
+      name: 'mail',
+      command: `.venv/bin/python "${PRINT_MAIL_PATH}" ${ports.mail}`,
+      cwd: SERVER_DIRECTORY,
     },
     {
       name: 'preview',
