@@ -72,11 +72,11 @@ function createAndroidConfig(linkHost) {
 }
 
 module.exports = () => {
-  const { EXPO_PUBLIC_API_URL: apiUrl, NODE_ENV } = process.env;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   const publicUrl = process.env.PUBLIC_URL || apiUrl;
 
   // Expo sets NODE_ENV to "production" whenever it makes a release bundle.
-  if (NODE_ENV === 'production') {
+  if (process.env.NODE_ENV === 'production') {
     assertReleaseInputs({ apiUrl, publicUrl, missingTextFiles: readMissingTextFiles() });
   }
 

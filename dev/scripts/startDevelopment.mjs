@@ -13,6 +13,13 @@ import { createServerVariables, waitForUrl } from './server.mjs';
 
 const PREFERRED_PORTS = { api: 8000, mail: 8025, expo: 8081, preview: 8082 };
 const KILL_TIMEOUT_MS = 5000;
+const SCHEDULE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/celerybeat');
+
+/** An overdue schedule makes beat race the worker to create the queue in a new database. */
+function resetSchedule() {
+  fs.rmSync(SCHEDULE_DIRECTORY, { recursive: true, force: true });
+  fs.mkdirSync(SCHEDULE_DIRECTORY, { recursive: true });
+}
 
 async function findAddresses() {
   const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? getLanAddress();
@@ -49,8 +56,7 @@ function listCommands({ lanAddress, ports, lanApiUrl, localApiUrl, previewUrl },
     },
     {
       name: 'worker',
-      command:
-        '.venv/bin/python -m celery --app halka.jobs --quiet worker --beat --pool solo --schedule ../.cache/celerybeat-schedule',
+      command: `.venv/bin/python -m celery --app halka.jobs --quiet worker --beat --pool solo --schedule "${SCHEDULE_DIRECTORY}/schedule"`,
       ...serverOptions,
     },
     {
@@ -96,7 +102,7 @@ async function printAddressesWhenReady(addresses, isRunning) {
 await runScript(async () => {
   const databaseUrl = prepareDevelopmentDatabase();
   const addresses = await findAddresses();
-  fs.mkdirSync(path.join(ROOT_DIRECTORY, '.cache'), { recursive: true });
+  resetSchedule();
 
   const { commands, result } = concurrently(listCommands(addresses, databaseUrl), {
     killOthersOn: ['failure', 'success'],
