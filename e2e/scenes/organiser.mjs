@@ -80,9 +80,13 @@ async function openPreview(phone, group) {
 export const scenes = [
   discoverScene('discover', waitForRows),
   discoverScene('discover-tip', waitForRows, { showTips: true }),
-  discoverScene('discover-loading', (phone) => phone.page.getByRole('progressbar').last().waitFor(), {
-    beforeLoad: (phone) => phone.stallRequests(DISCOVER_URL),
-  }),
+  discoverScene(
+    'discover-loading',
+    (phone) => phone.page.getByRole('progressbar').last().waitFor(),
+    {
+      beforeLoad: (phone) => phone.stallRequests(DISCOVER_URL),
+    },
+  ),
   discoverScene('discover-empty', (phone) => getText(phone, 'discover.emptyTitle').waitFor(), {
     beforeLoad: ({ page }) =>
       page.route(DISCOVER_URL, (route) => route.fulfill({ json: { items: [], nextCursor: null } })),

@@ -29,7 +29,11 @@ for (const [themeName, css, colors] of [
 
     assert.notEqual(declarations.length, 0);
     for (const [, name, value] of declarations) {
-      assert.equal(value, colors[name.replace(/-(\w)/g, (_, letter) => letter.toUpperCase())], name);
+      assert.equal(
+        value,
+        colors[name.replace(/-(\w)/g, (_, letter) => letter.toUpperCase())],
+        name,
+      );
     }
   });
 }

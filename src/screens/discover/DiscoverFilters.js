@@ -7,14 +7,15 @@ import { TextField } from '../../components/TextField';
 import { getBookName } from '../../i18n/describeReading';
 import { sizes, spacing } from '../../theme';
 
-const BOOKS = ['quran', 'cevsen', 'hizb'];
 const MAX_SEARCH_LENGTH = 100;
 
 export function DiscoverFilters({ searchText, book, onSearchTextChange, onBookChange }) {
   const { t } = useTranslation('organiser');
   const bookOptions = [
     { value: undefined, label: t('discover.allBooks') },
-    ...BOOKS.map((value) => ({ value, label: getBookName(t, value) })),
+    { value: 'quran', label: getBookName(t, 'quran') },
+    { value: 'cevsen', label: getBookName(t, 'cevsen') },
+    { value: 'hizb', label: t('discover.hizbFilter') },
   ];
 
   return (
@@ -47,7 +48,7 @@ export function DiscoverFilters({ searchText, book, onSearchTextChange, onBookCh
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.field}
+        contentContainerStyle={styles.chips}
       >
         <ChipGroup
           label={t('discover.bookFilter')}
@@ -69,4 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   field: { paddingHorizontal: spacing.lg },
+  // The chips fill the width, and scroll only when they do not fit.
+  chips: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: spacing.lg },
 });

@@ -13,6 +13,7 @@ import { DiscoverRow } from './DiscoverRow';
 import { HiddenGroups } from './HiddenGroups';
 
 const SEARCH_DELAY_MS = 250;
+const MIN_SCROLLABLE_ROW_COUNT = 10;
 
 export function DiscoverScreen({ navigation }) {
   const { t } = useTranslation('organiser');
@@ -21,7 +22,7 @@ export function DiscoverScreen({ navigation }) {
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
   const query = useDiscoverQuery({ searchText, book });
   const hiddenGroups = useHiddenGroupStore((state) => state.hiddenGroups);
-  const { refetch } = query;
+  const { refetch, fetchNextPage } = query;
 
   // Joining a group changes its row.
   useEffect(
@@ -32,6 +33,16 @@ export function DiscoverScreen({ navigation }) {
   const hiddenIds = new Set(hiddenGroups.map((group) => group.id));
   const loadedGroups = query.isRefetchError ? [] : (query.data ?? []);
   const groups = loadedGroups.filter((group) => !hiddenIds.has(group.id));
+
+  // Hidden groups can leave too few rows for the list to scroll and ask for more.
+  const needsNextPage =
+    groups.length < MIN_SCROLLABLE_ROW_COUNT &&
+    query.hasNextPage &&
+    !query.isFetching &&
+    !query.isError;
+  useEffect(() => {
+    if (needsNextPage) fetchNextPage();
+  }, [needsNextPage, fetchNextPage, query.dataUpdatedAt]);
 
   function clearFilters() {
     setTypedText('');

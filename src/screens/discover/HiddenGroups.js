@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useHiddenGroupStore } from '../../store/useHiddenGroupStore';
+import { hideToast } from '../../store/useToastStore';
 import { sizes } from '../../theme';
 
 /** A button, shown while any group is hidden, that opens the list of them. */
@@ -14,6 +15,12 @@ export function HiddenGroups() {
   const hiddenGroups = useHiddenGroupStore((state) => state.hiddenGroups);
   const unhideGroup = useHiddenGroupStore((state) => state.unhideGroup);
   const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet() {
+    // The toast that confirmed the hiding would cover the list.
+    hideToast();
+    setIsOpen(true);
+  }
 
   function showGroup(groupId) {
     if (hiddenGroups.length === 1) setIsOpen(false);
@@ -27,7 +34,7 @@ export function HiddenGroups() {
           label={t('hidden.count', { count: hiddenGroups.length })}
           icon="eye-off-outline"
           variant="plain"
-          onPress={() => setIsOpen(true)}
+          onPress={openSheet}
         />
       )}
       <Sheet

@@ -1,5 +1,5 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
