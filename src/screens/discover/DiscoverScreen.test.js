@@ -37,6 +37,8 @@ async function waitForGroups(expectedGroups) {
 
 async function renderSearch(options) {
   const user = await createUser('Emre');
+  // The newest group does not match, so the unfiltered list is never mistaken for the results.
+  await createGroup(admin, { name: 'Unrelated', isPublic: true });
   const app = await renderApp({ user, route: ['Discover'], ...options });
   await typeInto('Search by group name', word);
   return { ...app, user };
