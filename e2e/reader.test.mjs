@@ -118,6 +118,15 @@ test('at most three pages are mounted, also after a jump', async () => {
   assert.ok((await phone.page.getByTestId(/^page-/).count()) <= 3);
 });
 
+test('a tab shows that text remains below, until the end of the page', async () => {
+  const { page } = await openLibraryReading({ book: 'quran', unit: 'page', indexes: [48] });
+  await page.getByTestId('more-text-tab').waitFor();
+
+  await page.getByText('Page 48').scrollIntoViewIfNeeded();
+
+  await page.getByTestId('more-text-tab').waitFor({ state: 'detached' });
+});
+
 test('a verse at the end of a page is scrolled into view', async () => {
   const reading = { book: 'quran', unit: 'page', indexes: [604] };
 

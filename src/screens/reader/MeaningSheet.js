@@ -17,6 +17,9 @@ import { VerseActions } from './VerseActions';
 import { VerseBox } from './VerseBox';
 
 const HEIGHT_RATIO = 0.62;
+// On a small phone the sheet covers more, so that the translation starts above the fold.
+const MIN_HEIGHT = 520;
+const TITLE_HEIGHT = 80;
 
 /** Returns `{ pageId, verseKey }` of the row `step` (1 or -1) rows away, or null at the end. */
 function findAdjacentVerse(pageIds, { pageId, verseKey }, step) {
@@ -49,6 +52,7 @@ function TextSection({ title, text, creditKey }) {
 export function MeaningSheet({ verse, pageIds, onVerseChange, onClose }) {
   const { t, i18n } = useTranslation('reader');
   const { height } = useWindowDimensions();
+  const sheetHeight = Math.max(height * HEIGHT_RATIO, MIN_HEIGHT);
   const textSize = useTextSize();
   const [isEditingCounter, setIsEditingCounter] = useState(false);
   const { rows, bab } = loadPage(verse.pageId);
@@ -69,9 +73,9 @@ export function MeaningSheet({ verse, pageIds, onVerseChange, onClose }) {
     );
   }
   return (
-    <Sheet isVisible title={reference} maxHeightRatio={HEIGHT_RATIO} onClose={onClose}>
+    <Sheet isVisible title={reference} maxHeightRatio={sheetHeight / height} onClose={onClose}>
       {/* The minimum height keeps Next and Previous still while the text's length changes. */}
-      <View style={[styles.content, { minHeight: (height * HEIGHT_RATIO * 4) / 5 }]}>
+      <View style={[styles.content, { minHeight: sheetHeight - TITLE_HEIGHT }]}>
         <StepControls
           nextLabel={t('meaning.next')}
           previousLabel={t('meaning.previous')}

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { getBabPageId, getHizbPageId, getQuranPageId } from '../../data/pageIds';
 import { findPageIndex, getReadingForPage, listPageIds, parsePageId } from '../../data/pages';
 import { QURAN_PAGE_COUNT } from '../../data/quranStructure';
-import { describePage } from '../../i18n/describeReading';
+import { describeReading } from '../../i18n/describeReading';
 
 /** Returns the id of the page after `pageId`, the last of its reading, or null at the book's end. */
 function getFollowingPageId(pageId) {
@@ -24,13 +24,14 @@ export function ReadOnButton({ reading, pageId }) {
   const isLastPage = findPageIndex(pageIds, pageId) === pageIds.length - 1;
   const startPageId = isLastPage && reading.unit !== 'closing' && getFollowingPageId(pageId);
   if (!startPageId) return null;
+  const nextReading = getReadingForPage(startPageId);
   return (
     <Button
       icon="book-outline"
-      label={t('readOn', { page: describePage(t, startPageId).title })}
+      label={t('readOn', { reading: describeReading(t, nextReading).title })}
       onPress={() =>
         navigation.setParams({
-          reading: getReadingForPage(startPageId),
+          reading: nextReading,
           startPageId,
           verseKey: undefined,
         })

@@ -1,6 +1,6 @@
 import { Fragment, memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { loadPage } from '../../data/pages';
@@ -10,6 +10,7 @@ import { useReaderPreferenceStore } from '../../store/useReaderPreferenceStore';
 import { sizes, spacing } from '../../theme';
 import { groupRowsIntoBlocks } from './pageBlocks';
 import { BabHeading, JuzStartMark, PageNumberMark, SajdaMark } from './PageMarks';
+import { PageScrollView } from './PageScrollView';
 import { PrintedCopyPage } from './PrintedCopyPage';
 import { RepeatCounter } from './RepeatCounter';
 import { SuraHeading } from './SuraHeading';
@@ -92,7 +93,7 @@ export const ReaderPage = memo(function ReaderPage({
 
   const hasBabText = bab !== null && !printedCopy;
   return (
-    <ScrollView testID={`page-${pageId}`} {...scrollViewProps}>
+    <PageScrollView height={height} testID={`page-${pageId}`} {...scrollViewProps}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {printedCopy && <PrintedCopyPage printedCopy={printedCopy} />}
         {hasBabText && <BabHeading bab={bab} />}
@@ -104,7 +105,7 @@ export const ReaderPage = memo(function ReaderPage({
         {blocks.map(renderBlock)}
         {madaniPage && <PageNumberMark madaniPage={madaniPage} />}
       </View>
-    </ScrollView>
+    </PageScrollView>
   );
 });
 
@@ -114,9 +115,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    // Lets the last line scroll clear of the floating meaning button.
-    paddingBottom: sizes.touchTarget + spacing.lg,
+    paddingTop: spacing.sm,
   },
   credit: { marginTop: spacing.sm },
 });

@@ -59,15 +59,16 @@ function PartMarks({ groupId, reading, pageId, parts, viaPrint }) {
       </>
     );
   }
+  const hasChoice = unreadParts.length > 1;
   return (
     <View style={styles.buttons}>
       <Button
-        icon="checkmark-circle-outline"
+        icon={hasChoice ? undefined : 'checkmark-circle-outline'}
         label={t('mark.action', { parts: getTitle(suggestedParts) })}
         onPress={() => markParts(suggestedParts).catch(showError)}
         style={styles.markButton}
       />
-      {unreadParts.length > 1 && (
+      {hasChoice && (
         <Button
           variant="secondary"
           label={t('mark.choose')}

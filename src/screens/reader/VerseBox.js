@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { ArabicText } from './ArabicText';
+import { attachPauseMarks } from './attachPauseMarks';
 
 /** Arabic in a tinted box, for sheets. */
 export function VerseBox({ script, size, children }) {
@@ -9,7 +10,7 @@ export function VerseBox({ script, size, children }) {
   return (
     <View style={styles.box}>
       <ArabicText script={script} size={size} style={script === 'quran' && styles.verse}>
-        {children}
+        {attachPauseMarks(children)}
       </ArabicText>
     </View>
   );

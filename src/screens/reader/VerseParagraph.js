@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { VERSE_HIGHLIGHT_COLOR } from '../../theme/readerTypography';
 import { ArabicText } from './ArabicText';
+import { attachPauseMarks } from './attachPauseMarks';
 import { useMeaningAction } from './useMeaningAction';
 import { useTextSize } from './useTextSize';
 import { VerseMarker } from './VerseMarker';
@@ -25,7 +26,7 @@ export function VerseParagraph({ rows, align, highlightedVerseKey, onVersePress,
             onLongPress={() => onShowMeaning(key)}
             style={key === highlightedVerseKey && { backgroundColor: VERSE_HIGHLIGHT_COLOR }}
           >
-            {arabic}
+            {attachPauseMarks(arabic)}
             <VerseMarker number={number} />
           </Text>
         </Fragment>

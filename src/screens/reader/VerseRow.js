@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { getTranslationStyle, VERSE_HIGHLIGHT_COLOR } from '../../theme/readerTypography';
 import { ArabicText } from './ArabicText';
+import { attachPauseMarks } from './attachPauseMarks';
 import { useMeaningAction } from './useMeaningAction';
 import { useTextSize } from './useTextSize';
 import { VerseMarker } from './VerseMarker';
@@ -38,7 +39,7 @@ export function VerseRow({ row, isTranslationShown, isHighlighted, onVersePress,
         color={row.isRefrain ? 'primary' : 'text'}
         style={!isVerse && !translation && styles.invocation}
       >
-        {row.arabic}
+        {attachPauseMarks(row.arabic)}
         {!row.isRefrain && <VerseMarker number={row.number} />}
       </ArabicText>
       {translation ? (

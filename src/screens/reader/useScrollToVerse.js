@@ -34,7 +34,6 @@ export function useScrollToVerse({ verseKey, blockRows, viewportHeight, visibleR
 
   const scrollViewProps = {
     ref: scrollViewRef,
-    scrollEventThrottle: 100,
     onScroll: (event) => {
       scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
     },
