@@ -12,8 +12,15 @@ import { clearPersistedStores } from '../store/createPersistedStore';
 import { hideToast } from '../store/useToastStore';
 import './configureRendering';
 
-function notifyListeners(addListenerMock, getListener, event) {
-  return act(async () => addListenerMock.mock.calls.forEach((call) => getListener(call)?.(event)));
+/** Implements `addListenerMock`, and returns a function that calls its current listeners. */
+function mockEventSource(addListenerMock) {
+  const listeners = new Set();
+  addListenerMock.mockImplementation((...parameters) => {
+    const listener = parameters[parameters.length - 1];
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return (event) => act(async () => [...listeners].forEach((listener) => listener(event)));
 }
 
 async function resetDevice({ initialUrl, ...storageOptions }) {
@@ -22,9 +29,6 @@ async function resetDevice({ initialUrl, ...storageOptions }) {
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(
     createStorageEntries(storageOptions).map(({ name, value }) => [name, value]),
-  );
-  [AppState.addEventListener, Linking.addEventListener, Network.addNetworkStateListener].forEach(
-    (mock) => mock.mockClear(),
   );
   Network.getNetworkStateAsync.mockResolvedValue({ isConnected: true });
   Linking.getInitialURL.mockResolvedValue(initialUrl);
@@ -45,6 +49,9 @@ export async function renderApp({
   services: serviceOverrides,
 } = {}) {
   await resetDevice({ user, language, showTips, storage, initialUrl });
+  const emitAppState = mockEventSource(AppState.addEventListener);
+  const emitLink = mockEventSource(Linking.addEventListener);
+  const emitNetworkState = mockEventSource(Network.addNetworkStateListener);
   const services = {
     ...createPreviewServices({ apiUrl: process.env.TEST_API_URL, permissions }),
     ...serviceOverrides,
@@ -60,19 +67,11 @@ export async function renderApp({
     services,
     navigate,
     getRoute: () => navigationRef.getCurrentRoute(),
-    openLink: (url) =>
-      notifyListeners(Linking.addEventListener, ([, listener]) => listener, { url }),
-    setAppState: (state) =>
-      notifyListeners(
-        AppState.addEventListener,
-        ([type, listener]) => (type === 'change' ? listener : null),
-        state,
-      ),
+    openLink: (url) => emitLink({ url }),
+    setAppState: emitAppState,
     setConnected(isConnected) {
       Network.getNetworkStateAsync.mockResolvedValue({ isConnected });
-      return notifyListeners(Network.addNetworkStateListener, ([listener]) => listener, {
-        isConnected,
-      });
+      return emitNetworkState({ isConnected });
     },
   };
 }
