@@ -9,6 +9,7 @@ import {
   openPhone,
   waitUntil,
 } from './support/index.mjs';
+import { completeOnboarding } from './support/onboarding.mjs';
 
 async function copyRecoveryCode(phone) {
   await phone.context.grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -47,11 +48,7 @@ test('first launch works with no server and registers later', async () => {
   const phone = await openPhone();
   await phone.setServerReachable(false);
 
-  await phone.getButton('Get started').click();
-  await phone.getButton('Next').click();
-  await phone.page.getByRole('textbox').fill('Ayşe');
-  await phone.getButton('Next').click();
-  await phone.getButton('Start').click();
+  await completeOnboarding(phone, 'Ayşe');
   await phone.getText('Selam, Ayşe').waitFor();
   const registration = phone.page.waitForResponse((response) => response.url().endsWith('/users'));
   await phone.setServerReachable(true);

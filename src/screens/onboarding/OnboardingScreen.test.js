@@ -2,10 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { sendRequest } from '../../testing/api';
+import { pressText } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 import { parseRecoveryCode } from '../../utils/codes';
-
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 
 async function openNameStep() {
   const app = await renderApp();

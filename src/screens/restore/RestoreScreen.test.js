@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { createGroup, createUser, sendRequest } from '../../testing/api';
+import { pressText } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 import { formatRecoveryCode } from '../../utils/codes';
 
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 const getUserStatus = async (user) => (await sendRequest(user, 'GET', '/api/users/me')).status;
 
 async function submitCode(text) {

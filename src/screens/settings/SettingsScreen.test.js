@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { callApi, createGroup, createUser, sendRequest } from '../../testing/api';
+import { pressText } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 import { darkColors } from '../../theme/colors';
 import { formatRecoveryCode } from '../../utils/codes';
@@ -11,7 +12,6 @@ const TIP = /^Save your recovery code/;
 
 let user;
 
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 const renderSettings = (options) => renderApp({ user, route: ['Settings'], ...options });
 const waitForProfile = (expected) =>
   waitFor(async () => expect(await callApi(user, 'GET', '/api/users/me')).toMatchObject(expected));
