@@ -7,9 +7,8 @@ import {
   markHizbDays,
 } from '../../../dev/scripts/planApiClient.mjs';
 import { createUser, joinGroup } from '../../testing/api';
+import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openBoard(elapsedDayCount = 0) {
   const user = await createUser('Ayşe');

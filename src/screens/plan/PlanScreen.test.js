@@ -7,9 +7,8 @@ import {
   listReadDays,
 } from '../../../dev/scripts/planApiClient.mjs';
 import { callApi, createUser, listIndexes } from '../../testing/api';
+import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openPlan(planOptions) {
   const user = await createUser('Ayşe');

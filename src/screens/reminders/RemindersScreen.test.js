@@ -14,7 +14,7 @@ async function openReminders(notifierOptions) {
 }
 
 const setSwitch = (name, isOn) =>
-  act(async () => fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn));
+  act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', isOn));
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const waitForReminders = (notifier, expectedReminders) =>
   waitFor(() => expect(notifier.listReminders()).toMatchObject(expectedReminders));
