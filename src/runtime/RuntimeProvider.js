@@ -6,10 +6,9 @@ import { AppState } from 'react-native';
 
 import { clearPersistedStores } from '../store/createPersistedStore';
 import { usePreferenceStore } from '../store/usePreferenceStore';
+import { BOOKS } from '../utils/books';
 import { createRuntime } from './createRuntime';
 import { RuntimeContext, ServicesContext } from './RuntimeContext';
-
-const BOOKS = ['quran', 'cevsen', 'hizb'];
 
 function createDeviceRuntime(services) {
   return createRuntime({

@@ -18,11 +18,11 @@ import { VisibilityRow } from '../../components/VisibilityRow';
 import { useCreateGroupMutation } from '../../hooks/groups/useCreateGroupMutation';
 import { useToday } from '../../hooks/useToday';
 import { getBookName } from '../../i18n/describeReading';
+import { BOOKS } from '../../utils/books';
 import { HizbPlanPicker } from '../hizb/HizbPlanPicker';
 import { CevsenModeFields } from './CevsenModeFields';
 import { getDefaultFormValues, groupFormSchema } from './groupForm';
 
-const BOOKS = ['quran', 'cevsen', 'hizb'];
 const resolver = zodResolver(groupFormSchema);
 
 export function CreateGroupScreen({ navigation }) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { BOOKS } from '../../utils/books';
 import { groupNameSchema } from '../../utils/names';
 
 export const MAX_EXPECTED_MEMBERS = 100;
@@ -18,7 +19,7 @@ function buildRequestBody({ name, book, isPublic, cevsenMode, expectedMembers, h
 export const groupFormSchema = z
   .object({
     name: groupNameSchema,
-    book: z.enum(['quran', 'cevsen', 'hizb']),
+    book: z.enum(BOOKS),
     cevsenMode: z.enum(CEVSEN_MODES),
     expectedMembers: z.int().min(1).max(MAX_EXPECTED_MEMBERS),
     hizbPlan: z.object({ hizbPlanDays: z.int(), hizbStartDate: z.iso.date() }),
