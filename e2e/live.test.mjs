@@ -85,6 +85,15 @@ test("acceptance 8: the listener's speaker plays the tone at the host's micropho
   assert.ok(Math.abs(medianFrequency - TONE_FREQUENCY) < 5, `Played ${frequencies.join(', ')} Hz`);
 });
 
+test('the level meter rises with the tone', async () => {
+  const host = await openHostPhone(openPhone, { microphoneFile: toneFile });
+
+  await host.microphoneSwitch.click();
+
+  const bar = host.page.getByTestId('level-bar').last();
+  await waitUntil(async () => (await bar.boundingBox()).height > 10);
+});
+
 test('ending the session releases the microphone and tells the listener', async () => {
   const host = await openHostPhone(openPhone, {
     beforeLoad: installScript(recordMicrophoneTracks),

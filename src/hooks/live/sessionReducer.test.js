@@ -48,6 +48,10 @@ test('another refusal is kept as an error until a join succeeds', () => {
   expect(reduceAll(refuseJoin('rate_limited'), join('cevsen:bab1')).error).toBeNull();
 });
 
+test('a failed retry does not disturb a join that succeeded meanwhile', () => {
+  expect(reduceAll(join('cevsen:bab1'), refuseJoin('timeout')).error).toBeNull();
+});
+
 test('an ended session stays ended', () => {
   const end = { event: 'session:end', payload: { reason: 'hostLeft' } };
   expect(reduceAll(join('cevsen:bab1'), end, disconnect).status).toBe('ended');

@@ -14,7 +14,7 @@ function LevelBar({ level, weight }) {
       duration: BUFFER_DURATION_MS,
     }),
   }));
-  return <Animated.View style={[styles.bar, heightStyle]} />;
+  return <Animated.View testID="level-bar" style={[styles.bar, heightStyle]} />;
 }
 
 /** Bars that follow the shared value `level`, from 0 to 1. */

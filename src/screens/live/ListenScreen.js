@@ -88,5 +88,5 @@ export function ListenScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });
