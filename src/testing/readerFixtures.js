@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { callApi, claimParts, createGroup, createUser } from './api';
 import { renderApp } from './renderApp';
@@ -23,10 +23,6 @@ export async function claimReading({ book, indexes }) {
   const group = await createGroup(user, { name: 'Family hatim', book, mode: 'open' });
   await claimParts(user, group, indexes);
   return { user, group, source: { type: 'round', groupId: group.id } };
-}
-
-export async function pressByLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
 }
 
 export async function listPositionIds(user) {

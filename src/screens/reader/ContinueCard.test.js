@@ -2,13 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPlan } from '../../../dev/scripts/planApiClient.mjs';
 import { createUser } from '../../testing/api';
-import {
-  claimReading,
-  pressByLabel,
-  readJuz,
-  renderReader,
-  storePosition,
-} from '../../testing/readerFixtures';
+import { pressLabel } from '../../testing/interactions';
+import { claimReading, readJuz, renderReader, storePosition } from '../../testing/readerFixtures';
 import { renderApp } from '../../testing/renderApp';
 
 test('offers the Library to a user with nothing to read', async () => {
@@ -56,9 +51,9 @@ test("resumes a position inside the plan's day", async () => {
 test('stops offering a part once it is marked read', async () => {
   const { user, source } = await claimReading(readJuz(7));
   await renderReader(readJuz(7), { user, source, startPageId: 'quran:juz7:p21' });
-  await pressByLabel('Mark read: Juz 7');
+  await pressLabel('Mark read: Juz 7');
 
-  await pressByLabel('Done');
+  await pressLabel('Done');
 
   expect(await screen.findByText('Open the Library')).toBeOnTheScreen();
 });

@@ -3,7 +3,8 @@ import * as Clipboard from 'expo-clipboard';
 
 import { loadVerse } from '../../data/verses';
 import { useBookmarkStore } from '../../store/useBookmarkStore';
-import { pressByLabel, readBabs, readJuz, renderReader } from '../../testing/readerFixtures';
+import { pressLabel } from '../../testing/interactions';
+import { readBabs, readJuz, renderReader } from '../../testing/readerFixtures';
 
 const VERSE = loadVerse('quran:1:2');
 
@@ -34,7 +35,7 @@ test('a tap on a verse offers a button that opens the sheet', async () => {
   await renderReader(readJuz(1));
   fireEvent.press(screen.getByTestId(`verse-${VERSE.key}`));
 
-  await pressByLabel('Meaning of Al-Fatihah 2');
+  await pressLabel('Meaning of Al-Fatihah 2');
 
   expect(screen.getByText(VERSE.translation.en)).toBeOnTheScreen();
 });
@@ -42,7 +43,7 @@ test('a tap on a verse offers a button that opens the sheet', async () => {
 test('Previous shows the preceding verse', async () => {
   await renderMeaning();
 
-  await pressByLabel('Previous verse or line');
+  await pressLabel('Previous verse or line');
 
   expect(screen.getByText('Al-Fatihah 1')).toBeOnTheScreen();
 });
@@ -50,7 +51,7 @@ test('Previous shows the preceding verse', async () => {
 test("Next turns the page after the page's last verse", async () => {
   await renderMeaning('quran:1:7');
 
-  await pressByLabel('Next verse or line');
+  await pressLabel('Next verse or line');
 
   expect(screen.getByText('Al-Baqarah 1')).toBeOnTheScreen();
   expect(screen.getByText('Juz 1 · page 2 of 21')).toBeOnTheScreen();
@@ -61,7 +62,7 @@ const EXPECTED_TEXT = `${VERSE.arabic}\n\n${VERSE.translation.en}\n\nAl-Fatihah 
 test('copies the verse with its translation and reference', async () => {
   await renderMeaning();
 
-  await pressByLabel('Copy');
+  await pressLabel('Copy');
 
   await waitFor(async () => expect(await Clipboard.getStringAsync()).toBe(EXPECTED_TEXT));
 });
@@ -69,7 +70,7 @@ test('copies the verse with its translation and reference', async () => {
 test('shares the same text', async () => {
   const { services } = await renderMeaning();
 
-  await pressByLabel('Share');
+  await pressLabel('Share');
 
   expect(services.sharing.calls).toEqual([{ type: 'text', text: EXPECTED_TEXT }]);
 });
@@ -77,7 +78,7 @@ test('shares the same text', async () => {
 test('bookmarks the verse', async () => {
   await renderMeaning();
 
-  await pressByLabel('Bookmark');
+  await pressLabel('Bookmark');
 
   expect(useBookmarkStore.getState().bookmarks).toEqual([
     { verseKey: VERSE.key, pageId: 'quran:juz1:p1' },
@@ -86,9 +87,9 @@ test('bookmarks the verse', async () => {
 
 test('removes the bookmark on a second tap', async () => {
   await renderMeaning();
-  await pressByLabel('Bookmark');
+  await pressLabel('Bookmark');
 
-  await pressByLabel('Saved');
+  await pressLabel('Saved');
 
   expect(useBookmarkStore.getState().bookmarks).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadVerse } from '../../data/verses';
+import { pressLabel } from '../../testing/interactions';
 import {
-  pressByLabel,
   readBabs,
   readJuz,
   readPages,
@@ -13,9 +13,9 @@ import {
 const BASMALA = loadVerse('quran:1:1').arabic;
 
 async function showTranslation() {
-  await pressByLabel('Text options');
+  await pressLabel('Text options');
   fireEvent(screen.getByLabelText('Show translation'), 'valueChange', true);
-  await pressByLabel('Close');
+  await pressLabel('Close');
 }
 
 describe('basmala', () => {
@@ -79,7 +79,7 @@ test("labels the Cevşen's translation as a model's", async () => {
 
 test('resizes the page and the preview while the slider moves', async () => {
   await renderReader(readPages(2));
-  await pressByLabel('Text options');
+  await pressLabel('Text options');
   const listFontSizes = () =>
     screen.getAllByText(BASMALA).map(({ props }) => props.style[0].fontSize);
   const [initialSize] = listFontSizes();

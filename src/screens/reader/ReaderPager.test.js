@@ -2,13 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Dimensions } from 'react-native';
 
-import {
-  pressByLabel,
-  readBabs,
-  readJuz,
-  readPages,
-  renderReader,
-} from '../../testing/readerFixtures';
+import { pressLabel } from '../../testing/interactions';
+import { readBabs, readJuz, readPages, renderReader } from '../../testing/readerFixtures';
 import { listIndexes } from '../../utils/indexRanges';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -43,8 +38,8 @@ test('follows a swipe', async () => {
 
 test('ignores a scroll event that precedes the arrival of a jump', async () => {
   await renderReader(readJuz(7));
-  await pressByLabel('Next page');
-  await pressByLabel('Next page');
+  await pressLabel('Next page');
+  await pressLabel('Next page');
 
   scrollToPage(1);
 
@@ -60,7 +55,7 @@ test('has no previous page at the start', async () => {
 test('reads non-contiguous babs as one reading', async () => {
   await renderReader(readBabs(2, 5, 8));
 
-  await pressByLabel('Next page');
+  await pressLabel('Next page');
 
   expect(screen.getByText('2 / 3')).toBeOnTheScreen();
   expect(screen.getAllByText('Bab 5')).not.toHaveLength(0);
@@ -68,18 +63,18 @@ test('reads non-contiguous babs as one reading', async () => {
 
 test('jumps to a page from the list', async () => {
   await renderReader(readJuz(7));
-  await pressByLabel(/^Go to page/);
+  await pressLabel(/^Go to page/);
 
-  await pressByLabel('Juz 7 · page 15 of 21');
+  await pressLabel('Juz 7 · page 15 of 21');
 
   expect(screen.getByText('15 / 21')).toBeOnTheScreen();
 });
 
 test('jumps to a juz in a long reading', async () => {
   await renderReader(readPages(...listIndexes(1, 604)));
-  await pressByLabel(/^Go to page/);
+  await pressLabel(/^Go to page/);
 
-  await pressByLabel('Juz 30');
+  await pressLabel('Juz 30');
 
   expect(screen.getByText('582 / 604')).toBeOnTheScreen();
 });
@@ -87,7 +82,7 @@ test('jumps to a juz in a long reading', async () => {
 test('reads on into the next juz from the Library', async () => {
   await renderReader(readJuz(7), { startPageId: 'quran:juz7:p21' });
 
-  await pressByLabel(/^Read on/);
+  await pressLabel(/^Read on/);
 
   expect(screen.getByText('Juz 8 · page 1 of 20')).toBeOnTheScreen();
 });

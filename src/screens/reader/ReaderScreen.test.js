@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createUser } from '../../testing/api';
+import { pressLabel } from '../../testing/interactions';
 import {
   listPositionIds,
-  pressByLabel,
   readBabs,
   readJuz,
   renderReader,
@@ -14,16 +14,16 @@ const waitForPositions = (user, expectedIds) =>
   waitFor(async () => expect(await listPositionIds(user)).toEqual(expectedIds));
 
 async function reopenReader({ navigate }, reading, params) {
-  await pressByLabel('Back');
+  await pressLabel('Back');
   await navigate('Reader', { reading, source: { type: 'library' }, ...params });
 }
 
 test('syncs the position on every page change', async () => {
   const { user } = await renderReader(readJuz(7));
 
-  await pressByLabel('Next page');
+  await pressLabel('Next page');
   await waitForPositions(user, ['quran:juz7:p2']);
-  await pressByLabel('Next page');
+  await pressLabel('Next page');
 
   await waitForPositions(user, ['quran:juz7:p3']);
 });
@@ -39,7 +39,7 @@ test('opens at the position from another phone', async () => {
 
 test('two parts of one book keep their own pages', async () => {
   const app = await renderReader(readJuz(7));
-  await pressByLabel('Next page');
+  await pressLabel('Next page');
   await reopenReader(app, readJuz(9));
   await waitForPositions(app.user, ['quran:juz9:p1']);
 
@@ -50,7 +50,7 @@ test('two parts of one book keep their own pages', async () => {
 
 test('a lookup does not move the position', async () => {
   const app = await renderReader(readJuz(7), { source: { type: 'lookup' } });
-  await pressByLabel('Next page');
+  await pressLabel('Next page');
 
   // The queue keeps its order, so a Qur'an position would reach the server before this one.
   await reopenReader(app, readBabs(12));
@@ -61,7 +61,7 @@ test('a lookup does not move the position', async () => {
 test('sends the position reached offline on reconnect', async () => {
   const { user, setConnected } = await renderReader(readJuz(7));
   await setConnected(false);
-  await pressByLabel('Next page');
+  await pressLabel('Next page');
 
   await setConnected(true);
 

@@ -2,10 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import { createUser } from '../../testing/api';
+import { pressLabel } from '../../testing/interactions';
 import {
   claimReading,
   listCounters,
-  pressByLabel,
   readBabs,
   readPages,
   readPortions,
@@ -31,7 +31,7 @@ async function renderCounter(count, target) {
 
 async function openCounterForm() {
   fireEvent(screen.getByTestId(`verse-${PASSAGE_ID}`), 'longPress');
-  await pressByLabel('Counter');
+  await pressLabel('Counter');
 }
 
 function tapRing(tapCount) {
@@ -82,14 +82,14 @@ test('does not go below zero', async () => {
 test('resets to zero', async () => {
   await renderCounter(3, 3);
 
-  await pressByLabel('Reset');
+  await pressLabel('Reset');
 
   expect(await screen.findByText('0 / 3')).toBeOnTheScreen();
 });
 
 test('Undo restores the count after a reset', async () => {
   await renderCounter(2, 3);
-  await pressByLabel('Reset');
+  await pressLabel('Reset');
 
   fireEvent.press(await screen.findByText('Undo'));
 
@@ -112,7 +112,7 @@ test('is added from the meaning sheet', async () => {
   await openCounterForm();
   fireEvent.changeText(screen.getByLabelText('How many times'), '41');
 
-  await pressByLabel('Add counter');
+  await pressLabel('Add counter');
 
   expect(await screen.findByText('0 / 41')).toBeOnTheScreen();
 });
@@ -122,7 +122,7 @@ test('names the valid range for an invalid target', async () => {
   await openCounterForm();
   fireEvent.changeText(screen.getByLabelText('How many times'), '0');
 
-  await pressByLabel('Add counter');
+  await pressLabel('Add counter');
 
   expect(screen.getByText('Enter a whole number from 1 to 9999.')).toBeOnTheScreen();
 });
@@ -131,7 +131,7 @@ test('is removed from the meaning sheet', async () => {
   const { user } = await renderCounter(2, 7);
   await openCounterForm();
 
-  await pressByLabel('Remove counter and its count');
+  await pressLabel('Remove counter and its count');
 
   await waitForCounters(user, []);
 });
@@ -148,7 +148,7 @@ test('lowering the target lowers the count with it', async () => {
   await renderReader(readPortions(1), { user });
   await screen.findByText('20 / 33');
 
-  await pressByLabel('11');
+  await pressLabel('11');
 
   expect(await screen.findByText('11 / 11')).toBeOnTheScreen();
 });
@@ -161,7 +161,7 @@ test('marking a part read resets its counters and no others', async () => {
   await renderReader(reading, { user, source });
   await screen.findByText('2 / 3');
 
-  await pressByLabel('Mark read: Bab 1');
+  await pressLabel('Mark read: Bab 1');
 
   await waitForCounters(user, [
     { passageId: 'cevsen:1:1', count: 0, target: 3 },

@@ -1,13 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { claimParts, createUser, getBoard, joinGroup, releaseParts } from '../../testing/api';
-import {
-  claimReading,
-  pressByLabel,
-  readBabs,
-  readJuz,
-  renderReader,
-} from '../../testing/readerFixtures';
+import { pressLabel } from '../../testing/interactions';
+import { claimReading, readBabs, readJuz, renderReader } from '../../testing/readerFixtures';
 
 async function renderRound(reading, startPageId) {
   const { user, group, source } = await claimReading(reading);
@@ -25,7 +20,7 @@ async function renderRound(reading, startPageId) {
 test('one tap marks a juz read', async () => {
   const { waitForReadIndexes } = await renderRound(readJuz(7));
 
-  await pressByLabel('Mark read: Juz 7');
+  await pressLabel('Mark read: Juz 7');
 
   expect(await screen.findByText('Juz 7 marked read')).toBeOnTheScreen();
   await waitForReadIndexes([7]);
@@ -33,10 +28,10 @@ test('one tap marks a juz read', async () => {
 
 test('Undo returns the part to unread', async () => {
   const { waitForReadIndexes } = await renderRound(readJuz(7));
-  await pressByLabel('Mark read: Juz 7');
+  await pressLabel('Mark read: Juz 7');
   await waitForReadIndexes([7]);
 
-  await pressByLabel('Undo');
+  await pressLabel('Undo');
 
   await waitForReadIndexes([]);
 });
@@ -44,27 +39,27 @@ test('Undo returns the part to unread', async () => {
 test('a reader who stops halfway marks the babs reached', async () => {
   const { waitForReadIndexes } = await renderRound(readBabs(35, 36, 37, 38), 'cevsen:bab36');
 
-  await pressByLabel('Mark read: Babs 35–36');
+  await pressLabel('Mark read: Babs 35–36');
 
   await waitForReadIndexes([35, 36]);
 });
 
 test('the next page offers only the babs still unread', async () => {
   await renderRound(readBabs(35, 36, 37, 38), 'cevsen:bab36');
-  await pressByLabel('Mark read: Babs 35–36');
+  await pressLabel('Mark read: Babs 35–36');
   await screen.findByText('Babs 35–36 marked read');
 
-  await pressByLabel('Next page');
+  await pressLabel('Next page');
 
   expect(screen.getByLabelText('Mark read: Bab 37')).toBeOnTheScreen();
 });
 
 test('marks the babs chosen in the sheet', async () => {
   const { waitForReadIndexes } = await renderRound(readBabs(2, 5, 8));
-  await pressByLabel('Choose');
-  await pressByLabel('Bab 8');
+  await pressLabel('Choose');
+  await pressLabel('Bab 8');
 
-  await pressByLabel('Mark read: Babs 2, 8');
+  await pressLabel('Mark read: Babs 2, 8');
 
   await waitForReadIndexes([2, 8]);
 });
@@ -72,7 +67,7 @@ test('marks the babs chosen in the sheet', async () => {
 test('says that an offline mark is saved, and sends it on reconnect', async () => {
   const { setConnected, waitForReadIndexes } = await renderRound(readJuz(7));
   await setConnected(false);
-  await pressByLabel('Mark read: Juz 7');
+  await pressLabel('Mark read: Juz 7');
   await screen.findByText('Saved. Your group sees it once you are online.');
 
   await setConnected(true);
