@@ -19,7 +19,7 @@ async function copyRecoveryCode(phone) {
   return phone.page.evaluate(() => navigator.clipboard.readText());
 }
 
-test('acceptance 10: a second phone restores the groups and opens at the same page', async () => {
+test('acceptance check 10: a second phone restores the groups and opens at the same page', async () => {
   const user = await createUser('Ayşe');
   await claimParts(user, await createGroup(user, { name: 'Aile Hatmi' }), [7]);
   const firstPhone = await openPhone({ user });

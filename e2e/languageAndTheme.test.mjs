@@ -37,7 +37,7 @@ function readVisibleContent() {
   };
 }
 
-test('acceptance 12: every screen and tip is in Dutch with the dark palette', async () => {
+test('acceptance check 12: every screen and tip is in Dutch with the dark palette', async () => {
   const user = await createUser('Ayşe');
   const group = await createGroup(user, { isPublic: true });
   const groupId = group.id;

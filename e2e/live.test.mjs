@@ -55,7 +55,7 @@ async function joinByLink(code, options) {
   return phone;
 }
 
-test("acceptance 8: a listener enters the code and follows the host's page", async () => {
+test("acceptance check 8: a listener enters the code and follows the host's page", async () => {
   const host = await openHostPhone(openPhone);
   const listener = await openPhone({ user: await createUser('Ali') });
   await listener.navigate('Join');
@@ -68,7 +68,7 @@ test("acceptance 8: a listener enters the code and follows the host's page", asy
   await waitForPage(listener, 2);
 });
 
-test("acceptance 8: the listener's speaker plays the tone at the host's microphone", async () => {
+test("acceptance check 8: the listener's speaker plays the tone at the host's microphone", async () => {
   const host = await openHostPhone(openPhone, { microphoneFile: toneFile });
   const listener = await joinByLink(host.code, { beforeLoad: installScript(recordPlayedBuffers) });
 

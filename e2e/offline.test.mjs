@@ -31,7 +31,7 @@ async function markClaimedPart(phone) {
   await phone.getButton(PENDING_MARK).waitFor();
 }
 
-test('acceptance 11: a mark made in airplane mode syncs on reconnect', async () => {
+test('acceptance check 11: a mark made in airplane mode syncs on reconnect', async () => {
   const { phone, getServerPart } = await openBoardWithClaimedPart();
   await phone.setOffline(true);
   await markClaimedPart(phone);
@@ -43,7 +43,7 @@ test('acceptance 11: a mark made in airplane mode syncs on reconnect', async () 
   await phone.getButton(PENDING_MARK).waitFor({ state: 'hidden' });
 });
 
-test('acceptance 11: a claim in airplane mode is refused', async () => {
+test('acceptance check 11: a claim in airplane mode is refused', async () => {
   const { phone, getServerPart } = await openBoardWithClaimedPart();
   await phone.setOffline(true);
 

@@ -13,7 +13,7 @@ import { createUser, joinGroup, openPhone, waitUntil } from './support/index.mjs
 
 const { timeZone: timezone } = Intl.DateTimeFormat().resolvedOptions();
 
-test('acceptance 6: after midnight an unread Hizb day 1 is missed and day 2 is due', async () => {
+test('acceptance check 6: after midnight an unread Hizb day 1 is missed and day 2 is due', async () => {
   const user = await createUser('Ayşe');
   await createHizbGroup(user, { hizbStartDate: '2027-03-27' });
   const phone = await openPhone({ user, time: new Date('2027-03-27T23:50:00+01:00') });
@@ -27,7 +27,7 @@ test('acceptance 6: after midnight an unread Hizb day 1 is missed and day 2 is d
   await phone.getButton('Day 2, 28 March, Due today').waitFor();
 });
 
-test('acceptance 7: Read ahead opens the next segment, and marking it sets it to read', async () => {
+test('acceptance check 7: Read ahead opens the next segment, and marking it sets it to read', async () => {
   const user = await createUser('Ayşe');
   await createPlan(user);
   const phone = await openPhone({ user, timezone });

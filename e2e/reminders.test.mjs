@@ -11,7 +11,7 @@ function waitForDueReminder(phone, book) {
   );
 }
 
-test('acceptance 9: a Cevşen reminder set 2 minutes ahead is due in the fake Notifier', async () => {
+test('acceptance check 9: a Cevşen reminder set 2 minutes ahead is due in the fake Notifier', async () => {
   const time = new Date('2027-01-10T14:00:00+01:00');
   const phone = await openPhone({ user: await createUser('Ayşe'), time });
   await phone.getButton('Reminders').click();
@@ -25,7 +25,7 @@ test('acceptance 9: a Cevşen reminder set 2 minutes ahead is due in the fake No
   await waitForDueReminder(phone, 'cevsen');
 });
 
-test('acceptance 9: with permission denied, Reminders shows the settings banner', async () => {
+test('acceptance check 9: with permission denied, Reminders shows the settings banner', async () => {
   const user = await createUser('Ayşe');
   const phone = await openPhone({ user, permissions: { notifications: 'denied' } });
 
