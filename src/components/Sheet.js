@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, opacity, radius, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { ToastHost } from './ToastHost';
+import { SheetToast } from './ToastHost';
 
 function Backdrop(backdropProps) {
   return (
@@ -83,7 +83,7 @@ export function Sheet({
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
-          <ToastHost />
+          <SheetToast />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>

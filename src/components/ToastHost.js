@@ -10,20 +10,9 @@ import { Touchable } from './Touchable';
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 8000;
 
-/** Draws the current toast above the screen's footer. */
-export function ToastHost() {
+function Toast({ style }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
-  const footerHeight = useToastStore((state) => state.footerHeight);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   if (!toast) return null;
 
   function runAction() {
@@ -32,7 +21,7 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.toast, { bottom: insets.bottom + footerHeight + spacing.sm }]}>
+    <View style={[styles.toast, style]}>
       <AppText color="background" style={styles.message}>
         {toast.message}
       </AppText>
@@ -45,6 +34,28 @@ export function ToastHost() {
       )}
     </View>
   );
+}
+
+/** Draws the current toast above the screen's footer, announces it and hides it after a delay. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+  const footerHeight = useToastStore((state) => state.footerHeight);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return <Toast style={{ bottom: insets.bottom + footerHeight + spacing.sm }} />;
+}
+
+/** A sheet's modal hides ToastHost, so the toast is drawn again, clear of the sheet's controls. */
+export function SheetToast() {
+  const insets = useSafeAreaInsets();
+  return <Toast style={{ top: insets.top + spacing.sm }} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

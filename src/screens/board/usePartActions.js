@@ -22,12 +22,11 @@ export function usePartActions({ id: groupId, book }) {
   const { markPartsRead, undoPartsRead } = usePartMarks();
 
   return useMemo(() => {
-    const showError = (error) => showErrorToast(t, error);
     const describe = (parts) => describeParts(t, book, listPartIndexes(parts));
 
     function releaseParts(parts) {
       showToast({ message: t('board.released', { part: describe(parts).title }) });
-      parts.forEach((part) => sendRelease({ groupId, part }).catch(showError));
+      parts.forEach((part) => sendRelease({ groupId, part }).catch(showErrorToast));
     }
 
     function claimParts(parts) {
@@ -36,11 +35,11 @@ export function usePartActions({ id: groupId, book }) {
         message: t('board.claimed', { part: describe(parts).inlineTitle }),
         action: { label: t('undo'), onPress: () => releaseParts(parts) },
       });
-      sendClaim({ groupId, parts }).catch(showError);
+      sendClaim({ groupId, parts }).catch(showErrorToast);
     }
 
     function undoMarks(parts) {
-      undoPartsRead({ groupId, parts }).catch(showError);
+      undoPartsRead({ groupId, parts }).catch(showErrorToast);
     }
 
     function markReadFromPrint(parts) {
@@ -49,7 +48,7 @@ export function usePartActions({ id: groupId, book }) {
           message: t('board.marked', { part: describe(parts).title }),
           action: { label: t('undo'), onPress: () => undoMarks(parts) },
         });
-      markPartsRead({ groupId, parts, viaPrint: true }).then(showSuccess, showError);
+      markPartsRead({ groupId, parts, viaPrint: true }).then(showSuccess, showErrorToast);
     }
 
     function openReader(parts, source = { type: 'round', groupId }) {

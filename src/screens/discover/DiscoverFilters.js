@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../components/ChipGroup';
-import { IconButton } from '../../components/IconButton';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/SearchField';
 import { getBookName } from '../../i18n/describeReading';
 import { sizes, spacing } from '../../theme';
 
@@ -21,27 +20,12 @@ export function DiscoverFilters({ searchText, book, onSearchTextChange, onBookCh
   return (
     <View style={styles.filters}>
       <View style={styles.field}>
-        <TextField
+        <SearchField
           label={t('discover.search')}
-          isLabelHidden
           placeholder={t('discover.search')}
-          icon="search-outline"
           value={searchText}
           onChangeText={onSearchTextChange}
           maxLength={MAX_SEARCH_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          trailing={
-            searchText !== '' && (
-              <IconButton
-                icon="close-circle"
-                color="textMuted"
-                label={t('discover.clearSearch')}
-                onPress={() => onSearchTextChange('')}
-              />
-            )
-          }
         />
       </View>
       <ScrollView

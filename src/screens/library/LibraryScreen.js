@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen, screenContentStyle } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/SearchField';
 import { spacing } from '../../theme';
 import { LibraryIndex } from './LibraryIndex';
 import { SearchResults } from './SearchResults';
@@ -30,27 +30,12 @@ export function LibraryScreen({ navigation }) {
       }
     >
       <View style={styles.searchBar}>
-        <TextField
+        <SearchField
           label={t('library:search.label')}
-          isLabelHidden
-          icon="search-outline"
           placeholder={t('library:search.placeholder')}
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_QUERY_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          trailing={
-            query !== '' && (
-              <IconButton
-                icon="close-circle"
-                color="textMuted"
-                label={t('library:search.clear')}
-                onPress={() => setQuery('')}
-              />
-            )
-          }
         />
       </View>
       {searchedQuery ? (

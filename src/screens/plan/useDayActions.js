@@ -20,7 +20,7 @@ export function useDayActions() {
       if (isRead) Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       return true;
     } catch (error) {
-      showErrorToast(t, error);
+      showErrorToast(error);
       return false;
     }
   }

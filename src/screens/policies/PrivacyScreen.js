@@ -16,9 +16,7 @@ export function PrivacyScreen() {
 
   // The operator's details are server settings, so only the web page has them.
   const openContactDetails = () =>
-    Linking.openURL(`${apiUrl}/privacy?lang=${i18n.language}#contact`).catch((error) =>
-      showErrorToast(t, error),
-    );
+    Linking.openURL(`${apiUrl}/privacy?lang=${i18n.language}#contact`).catch(showErrorToast);
 
   return (
     <Screen title={policy.title}>

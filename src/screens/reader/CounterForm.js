@@ -7,15 +7,14 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { TextField } from '../../components/TextField';
 import { useCounterActions } from '../../hooks/reading/useCounterActions';
 import { useCounters } from '../../hooks/reading/useCounters';
+import { showErrorToast } from '../../i18n/showErrorToast';
 import { MAX_COUNTER_COUNT, MAX_COUNTER_TARGET, parseCounterTarget } from '../../utils/counters';
-import { useErrorToast } from './useErrorToast';
 
 const COMMON_TARGETS = [3, 7, 11, 19, 33, 100];
 
 /** Adds, changes or removes the counter of `row`. */
 export function CounterForm({ row, onDone }) {
   const { t } = useTranslation('reader');
-  const showError = useErrorToast();
   const counters = useCounters();
   const { setCounterTarget, removeCounter } = useCounterActions();
   const counter = counters.get(row.key);
@@ -27,7 +26,7 @@ export function CounterForm({ row, onDone }) {
 
   function saveCounter() {
     setIsSubmitted(true);
-    if (target !== null) setCounterTarget(row.key, target).then(onDone, showError);
+    if (target !== null) setCounterTarget(row.key, target).then(onDone, showErrorToast);
   }
 
   if (!counter && counters.size >= MAX_COUNTER_COUNT) {
@@ -59,7 +58,7 @@ export function CounterForm({ row, onDone }) {
         <Button
           variant="danger"
           label={t('counter.remove')}
-          onPress={() => removeCounter(row.key).then(onDone, showError)}
+          onPress={() => removeCounter(row.key).then(onDone, showErrorToast)}
         />
       )}
     </>

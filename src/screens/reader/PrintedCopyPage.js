@@ -9,15 +9,14 @@ import { RowGroup } from '../../components/RowGroup';
 import { useCounterActions } from '../../hooks/reading/useCounterActions';
 import { useCounters } from '../../hooks/reading/useCounters';
 import { describePrintedCopy } from '../../i18n/describeReading';
+import { showErrorToast } from '../../i18n/showErrorToast';
 import { spacing } from '../../theme';
 import { RepeatCounter } from './RepeatCounter';
-import { useErrorToast } from './useErrorToast';
 
 const EMBLEM_SIZE = 96;
 
 function SectionCounter({ printedCopy: { key: passageId, repeatTargets } }) {
   const { t } = useTranslation('reader');
-  const showError = useErrorToast();
   const { setCounterTarget } = useCounterActions();
   const counter = useCounters().get(passageId) ?? { passageId, count: 0, target: repeatTargets[0] };
   return (
@@ -27,7 +26,7 @@ function SectionCounter({ printedCopy: { key: passageId, repeatTargets } }) {
           label={t('counter.target')}
           options={repeatTargets.map((value) => ({ value, label: String(value) }))}
           value={counter.target}
-          onChange={(target) => setCounterTarget(passageId, target).catch(showError)}
+          onChange={(target) => setCounterTarget(passageId, target).catch(showErrorToast)}
         />
       )}
     </RepeatCounter>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TipCard } from '../../components/TipCard';
 import { loadPage } from '../../data/pages';
 import { useReadingPosition } from '../../hooks/reading/useReadingPosition';
+import { showErrorToast } from '../../i18n/showErrorToast';
 import { spacing } from '../../theme';
 import { LiveHostBar } from '../live/LiveHostBar';
 import { LiveHostButton } from '../live/LiveHostButton';
@@ -12,7 +13,6 @@ import { PlanReaderFooter } from '../plan/PlanReaderFooter';
 import { ReaderView } from './ReaderView';
 import { ReadOnButton } from './ReadOnButton';
 import { RoundFooter } from './RoundFooter';
-import { useErrorToast } from './useErrorToast';
 
 function SourceFooter({ source, reading, pageId }) {
   const viaPrint = loadPage(pageId).printedCopy !== null;
@@ -38,7 +38,7 @@ function SourceFooter({ source, reading, pageId }) {
 export function ReaderScreen({ route: { params } }) {
   const { t } = useTranslation('reader');
   const { reading, source, verseKey } = params;
-  const [pageId, setPageId] = useReadingPosition(params, useErrorToast());
+  const [pageId, setPageId] = useReadingPosition(params, showErrorToast);
   const [highlightedVerseKey, setHighlightedVerseKey] = useState(
     source.type === 'lookup' ? (verseKey ?? null) : null,
   );

@@ -9,9 +9,9 @@ import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Touchable } from '../../components/Touchable';
 import { useCounterActions } from '../../hooks/reading/useCounterActions';
+import { showErrorToast } from '../../i18n/showErrorToast';
 import { showToast } from '../../store/useToastStore';
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
-import { useErrorToast } from './useErrorToast';
 
 const RING_SIZE = 140;
 const MIN_DOT_COUNT = 24;
@@ -30,7 +30,6 @@ function listDotColors({ count, target }) {
 /** A dotted ring that counts taps up to `counter.target`. `title` names what is repeated. */
 export function RepeatCounter({ counter, title, children }) {
   const { t } = useTranslation('reader');
-  const showError = useErrorToast();
   const { incrementCounter, decrementCounter, setCount } = useCounterActions();
   const { count, target } = counter;
   const isComplete = count === target;
@@ -47,7 +46,7 @@ export function RepeatCounter({ counter, title, children }) {
 
   async function resetCount() {
     await setCount(counter, 0);
-    const restoreCount = () => setCount(counter, count).catch(showError);
+    const restoreCount = () => setCount(counter, count).catch(showErrorToast);
     showToast({
       message: t('counter.wasReset'),
       action: { label: t('undo'), onPress: restoreCount },
@@ -67,7 +66,7 @@ export function RepeatCounter({ counter, title, children }) {
           })}
           aria-live="polite"
           disabled={isComplete}
-          onPress={() => countRepetition().catch(showError)}
+          onPress={() => countRepetition().catch(showErrorToast)}
         >
           <ProgressRing dotColors={listDotColors(counter)} size={RING_SIZE}>
             {isComplete ? (
@@ -95,7 +94,7 @@ export function RepeatCounter({ counter, title, children }) {
             icon="remove"
             label={t('counter.decrement')}
             isDisabled={count === 0}
-            onPress={() => decrementCounter(counter).catch(showError)}
+            onPress={() => decrementCounter(counter).catch(showErrorToast)}
             style={styles.button}
           />
           <Button
@@ -103,7 +102,7 @@ export function RepeatCounter({ counter, title, children }) {
             icon="refresh"
             label={t('counter.reset')}
             isDisabled={count === 0}
-            onPress={() => resetCount().catch(showError)}
+            onPress={() => resetCount().catch(showErrorToast)}
             style={styles.button}
           />
         </View>

@@ -11,16 +11,15 @@ import { usePartMarks } from '../../hooks/groups/usePartMarks';
 import { useIdentity } from '../../hooks/useIdentity';
 import { describeReading } from '../../i18n/describeReading';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showErrorToast } from '../../i18n/showErrorToast';
 import { spacing } from '../../theme';
 import { MarkConfirmation } from './MarkConfirmation';
 import { selectPartsToMark } from './markSuggestion';
 import { PartChoiceSheet } from './PartChoiceSheet';
-import { useErrorToast } from './useErrorToast';
 
 function PartMarks({ groupId, reading, pageId, parts, viaPrint }) {
   const { t } = useTranslation('reader');
   const navigation = useNavigation();
-  const showError = useErrorToast();
   const { markPartsRead, undoPartsRead } = usePartMarks();
   const [isChoosing, setIsChoosing] = useState(false);
   const [lastMark, setLastMark] = useState({ pageId: null, partIds: [] });
@@ -51,7 +50,7 @@ function PartMarks({ groupId, reading, pageId, parts, viaPrint }) {
         <MarkConfirmation
           title={getTitle(confirmedParts)}
           isPending={confirmedParts.some(({ isPending }) => isPending)}
-          onUndo={() => undoPartsRead({ groupId, parts: confirmedParts }).catch(showError)}
+          onUndo={() => undoPartsRead({ groupId, parts: confirmedParts }).catch(showErrorToast)}
         />
         {unreadParts.length === 0 && (
           <Button label={t('done')} onPress={() => navigation.goBack()} />
@@ -65,7 +64,7 @@ function PartMarks({ groupId, reading, pageId, parts, viaPrint }) {
       <Button
         icon={hasChoice ? undefined : 'checkmark-circle-outline'}
         label={t('mark.action', { parts: getTitle(suggestedParts) })}
-        onPress={() => markParts(suggestedParts).catch(showError)}
+        onPress={() => markParts(suggestedParts).catch(showErrorToast)}
         style={styles.markButton}
       />
       {hasChoice && (
@@ -83,7 +82,7 @@ function PartMarks({ groupId, reading, pageId, parts, viaPrint }) {
           parts={unreadParts}
           initialParts={suggestedParts}
           getTitle={getTitle}
-          onMark={(chosenParts) => markParts(chosenParts).catch(showError)}
+          onMark={(chosenParts) => markParts(chosenParts).catch(showErrorToast)}
           onClose={() => setIsChoosing(false)}
         />
       )}

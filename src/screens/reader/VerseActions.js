@@ -7,10 +7,10 @@ import { Touchable } from '../../components/Touchable';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useSharing } from '../../hooks/useSharing';
 import { describeVerse } from '../../i18n/describeReading';
+import { showErrorToast } from '../../i18n/showErrorToast';
 import { useBookmarkStore } from '../../store/useBookmarkStore';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { getCreditKeys } from './credits';
-import { useErrorToast } from './useErrorToast';
 
 function Action({ icon, label, tone, onPress }) {
   return (
@@ -34,7 +34,6 @@ export function VerseActions({ row, pageId, onEditCounter }) {
   const { t, i18n } = useTranslation('reader');
   const { shareText } = useSharing();
   const copyText = useCopyText();
-  const showError = useErrorToast();
   const { bookmarks, addBookmark, removeBookmark } = useBookmarkStore();
   const isBookmarked = bookmarks.some(({ verseKey }) => verseKey === row.key);
   const text = formatVerseText(t, row, i18n.language);
@@ -43,7 +42,7 @@ export function VerseActions({ row, pageId, onEditCounter }) {
       <Action
         icon="copy-outline"
         label={t('copy')}
-        onPress={() => copyText(text).catch(showError)}
+        onPress={() => copyText(text).catch(showErrorToast)}
       />
       <Action icon="share-outline" label={t('share')} onPress={() => shareText(text)} />
       {isBookmarked ? (

@@ -14,7 +14,7 @@ export function ExportDataRow() {
 
   const exportData = () =>
     mutate(t('export.fileName', { date: toCalendarDate(new Date()) }), {
-      onError: (error) => showErrorToast(t, error),
+      onError: showErrorToast,
     });
 
   return (
