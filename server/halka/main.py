@@ -1,5 +1,6 @@
 """The ASGI entry point: `uvicorn halka.main:app`."""
 
+import gc
 import logging
 
 import socketio
@@ -47,3 +48,5 @@ def create_app() -> FastAPI:
 
 configure_logging()
 app = create_app()
+# A full collection pauses every socket, and most objects that it would scan are imported modules.
+gc.freeze()
