@@ -1,6 +1,4 @@
 /** Starts the server, its worker, a mail sink, the preview and Expo. When one exits, all stop. */
-import fs from 'node:fs';
-import path from 'node:path';
 
 import concurrently from 'concurrently';
 
@@ -13,13 +11,6 @@ import { createServerVariables, waitForUrl } from './server.mjs';
 
 const PREFERRED_PORTS = { api: 8000, mail: 8025, expo: 8081, preview: 8082 };
 const KILL_TIMEOUT_MS = 5000;
-const SCHEDULE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/celerybeat');
-
-/** An overdue schedule makes beat race the worker to create the queue in a new database. */
-function resetSchedule() {
-  fs.rmSync(SCHEDULE_DIRECTORY, { recursive: true, force: true });
-  fs.mkdirSync(SCHEDULE_DIRECTORY, { recursive: true });
-}
 
 async function findAddresses() {
   const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? getLanAddress();
@@ -56,7 +47,7 @@ function listCommands({ lanAddress, ports, lanApiUrl, localApiUrl, previewUrl },
     },
     {
       name: 'worker',
-      command: `.venv/bin/python -m celery --app halka.jobs --quiet worker --beat --pool solo --schedule "${SCHEDULE_DIRECTORY}/schedule"`,
+      command: '.venv/bin/python -m celery --app halka.jobs --quiet worker --beat --pool solo',
       ...serverOptions,
     },
     {
@@ -102,7 +93,6 @@ async function printAddressesWhenReady(addresses, isRunning) {
 await runScript(async () => {
   const databaseUrl = prepareDevelopmentDatabase();
   const addresses = await findAddresses();
-  resetSchedule();
 
   const { commands, result } = concurrently(listCommands(addresses, databaseUrl), {
     killOthersOn: ['failure', 'success'],

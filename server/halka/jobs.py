@@ -40,6 +40,8 @@ app.conf.update(
     imports=TASK_MODULES,
     task_ignore_result=True,
     worker_enable_remote_control=False,
+    # No schedule file: an overdue entry would race with the worker to create the broker's queue.
+    beat_scheduler="celery.beat:Scheduler",
     beat_schedule={
         task_name: {"task": f"halka.jobs.{task_name}", "schedule": PURGE_INTERVAL}
         for task_name in ("purge_ended_sessions", "purge_delivered_messages")
