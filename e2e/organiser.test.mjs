@@ -66,16 +66,16 @@ for (const language of LANGUAGES) {
     assert.deepEqual(await waitForShare(phone), { type: 'view', fileName });
   });
 
-  for (const [book, expectedKey] of [
-    ['quran', 'books:suras.112'],
-    ['cevsen', 'books:closing.cevsen'],
+  for (const [book, titleKeys] of [
+    ['quran', ['books:suras.112', 'books:suras.113', 'books:suras.114']],
+    ['cevsen', ['books:closing.cevsen']],
   ]) {
     test(`a completed ${book} round opens its closing text (${language})`, async () => {
       const phone = await openBoard(await createCompletedGroup({ book }), language);
 
       await phone.getText(phone.t(`organiser:completion.closing.${book}`)).click();
 
-      await phone.getText(phone.t(expectedKey)).waitFor();
+      await phone.getText(titleKeys.map((key) => phone.t(key)).join(', ')).waitFor();
     });
   }
 

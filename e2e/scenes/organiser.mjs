@@ -128,6 +128,9 @@ export const scenes = [
     },
   },
   historyScene('completion', 'Board', (phone) => getText(phone, 'completion.share').waitFor()),
+  historyScene('closing-suras', 'Board', (phone) =>
+    getText(phone, 'completion.closing.quran').click(),
+  ),
   historyScene('completion-card', 'Board', async (phone) => {
     await getText(phone, 'completion.share').click();
     await getText(phone, 'completion.shareImage').waitFor();

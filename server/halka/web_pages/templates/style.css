@@ -56,7 +56,7 @@ body {
 
 main, .card { display: flex; flex-direction: column; gap: 12px; }
 main { flex: 1; gap: 16px; }
-header { display: grid; justify-items: center; gap: 8px; text-align: center; }
+header { display: grid; justify-items: center; gap: 8px; text-align: center; text-wrap: balance; }
 h1 { font-size: 1.625rem; font-weight: 800; line-height: 1.25; }
 h2 { font-size: 1.0625rem; font-weight: 700; }
 dl { display: grid; grid-template-columns: auto 1fr; gap: 8px 16px; padding-bottom: 12px; border-bottom: 1px solid var(--border); }
