@@ -1,7 +1,9 @@
+import os
 import subprocess
 import sys
 from uuid import uuid4
 
+import pytest
 from fastapi.testclient import TestClient
 
 from tests.databases import SERVER_DIRECTORY
@@ -13,11 +15,16 @@ from tests.factories import (
     parse_error,
     parse_success,
 )
+from tests.servers import StartServer
+from tests.sockets import ConnectSocket
+from tests.test_multiple_processes import wait_for_subscriber
 
 
-def run_command(*arguments: str) -> subprocess.CompletedProcess[str]:
+def run_command(*arguments: str, **environment: str) -> subprocess.CompletedProcess[str]:
     command = [sys.executable, "-m", "halka.moderation", *arguments]
-    return subprocess.run(command, cwd=SERVER_DIRECTORY, capture_output=True, text=True)
+    return subprocess.run(
+        command, cwd=SERVER_DIRECTORY, env=os.environ | environment, capture_output=True, text=True
+    )
 
 
 def test_an_unlisted_group_leaves_discover_and_keeps_its_members(client: TestClient) -> None:
@@ -47,3 +54,18 @@ def test_removing_a_non_member_is_an_error(client: TestClient) -> None:
     result = run_command("remove-member", create_group(create_user(client))["id"], str(uuid4()))
     assert result.returncode == 1
     assert "is not a member" in result.stderr
+
+
+@pytest.mark.redis
+async def test_with_redis_a_removal_closes_the_members_subscription(
+    start_server: StartServer, connect_socket: ConnectSocket, redis_environment: dict[str, str]
+) -> None:
+    client = start_server(**redis_environment).client
+    group = create_group(create_user(client))
+    member = create_member(client, group)
+    socket = await connect_socket(member)
+    await socket.subscribe(group)
+    wait_for_subscriber(redis_environment)
+    result = run_command("remove-member", group["id"], member.id, **redis_environment)
+    assert (result.returncode, result.stderr) == (0, "")
+    assert await socket.wait_for_event("group:closed") == {"groupId": group["id"]}
