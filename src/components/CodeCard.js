@@ -40,7 +40,7 @@ export function CodeCard({ ref, title, code, url }) {
       >
         {code}
       </AppText>
-      <AppText variant="caption" color="textMuted" align="center" selectable>
+      <AppText variant="caption" color="textMuted" align="center" selectable style={styles.url}>
         {url}
       </AppText>
     </Card>
@@ -56,5 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.qrBackground,
   },
+  url: { alignSelf: 'stretch' },
   code: { letterSpacing: spacing.sm, paddingLeft: spacing.sm },
 }));

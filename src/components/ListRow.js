@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { opacity, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -22,9 +23,10 @@ export function ListRow({
   onPress,
   ...containerProps
 }) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? !hasLargeText && <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <AppText variant="row" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

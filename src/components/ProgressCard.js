@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { BookBadge } from './BookBadge';
@@ -18,14 +19,13 @@ export function ProgressCard({
   progressLabel,
   onPress,
 }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
-        <BookBadge book={book} />
+        {!hasLargeText && <BookBadge book={book} />}
         <View style={styles.fill}>
-          <AppText variant="header" numberOfLines={2}>
-            {title}
-          </AppText>
+          <AppText variant="header">{title}</AppText>
           <AppText variant="caption" color="textMuted">
             {subtitle}
           </AppText>

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { setFooterHeight } from '../store/useToastStore';
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { COMPACT_FONT_SCALE, createThemedStyles, sizes, spacing } from '../theme';
+import { FontScaleLimitContext } from './AppText';
 
 export function ScreenFooter({ children }) {
   const styles = useStyles();
@@ -18,7 +19,9 @@ export function ScreenFooter({ children }) {
 
   return (
     <View style={styles.footer} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <FontScaleLimitContext value={COMPACT_FONT_SCALE}>{children}</FontScaleLimitContext>
+      </View>
     </View>
   );
 }

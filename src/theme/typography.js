@@ -11,6 +11,11 @@ export const typography = {
   cell: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 };
 
+export const MAX_FONT_SCALE = 2;
+
+/** Large text grows less than body text, as in the systems' own type scales. */
+export const HEADING_FONT_SCALES = { display: 1.3, title: 1.4, figure: 1.6, header: 1.8, row: 1.8 };
+
 /** The font scale limit for text inside a shape of fixed size, such as a ring or a header. */
 export const COMPACT_FONT_SCALE = 1.3;
 

@@ -17,7 +17,7 @@ export function HomeHeader() {
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {formatDateWithWeekday(i18n.language, today)}
         </AppText>
         <AppText

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -9,8 +9,9 @@ import { ListRow } from '../../components/ListRow';
 import { StarBadge } from '../../components/StarBadge';
 import { needsPrintedCopy } from '../../data/hizbPortions';
 import { getSura } from '../../data/quranStructure';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { describeReading, getSuraName } from '../../i18n/describeReading';
-import { arabicFonts, COMPACT_FONT_SCALE, sizes, spacing, typography } from '../../theme';
+import { arabicFonts, sizes, spacing, typography } from '../../theme';
 import { createDestinationParams } from './readerParams';
 
 const BOOK_BY_UNIT = { juz: 'quran', page: 'quran', bab: 'cevsen', portion: 'hizb' };
@@ -35,9 +36,9 @@ function describeDestination(t, { unit, index }) {
 export const DestinationRow = memo(function DestinationRow({ unit, index, sourceType }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { title, detail } = describeDestination(t, { unit, index });
-  const hasArabicName = unit === 'sura' && fontScale <= COMPACT_FONT_SCALE;
+  const hasArabicName = unit === 'sura' && !hasLargeText;
   return (
     <Card style={styles.card}>
       <ListRow

@@ -4,14 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { TONE_COLORS } from '../../components/tones';
 import { Touchable } from '../../components/Touchable';
-import {
-  COMPACT_FONT_SCALE,
-  createThemedStyles,
-  radius,
-  sizes,
-  spacing,
-  useTheme,
-} from '../../theme';
+import { createThemedStyles, radius, sizes, spacing, useTheme } from '../../theme';
 
 const NEUTRAL_COLORS = { fill: 'background', content: 'textMuted' };
 
@@ -22,11 +15,11 @@ export function LiveBar({ icon, iconColor, title, caption, statusAction, childre
     <>
       <View style={styles.titleRow}>
         <Icon name={icon} color={iconColor} size={sizes.iconSmall} />
-        <AppText variant="row" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.title}>
+        <AppText variant="row" style={styles.title}>
           {title}
         </AppText>
       </View>
-      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText variant="caption" color="textMuted">
         {caption}
       </AppText>
     </>
@@ -66,12 +59,7 @@ export function LiveBarButton({ icon, label, tone, accessory, ...touchableProps 
         <Icon name={icon} color={content} />
         {accessory}
       </View>
-      <AppText
-        variant="cell"
-        color={content}
-        align="center"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <AppText variant="cell" color={content} align="center">
         {label}
       </AppText>
     </Touchable>

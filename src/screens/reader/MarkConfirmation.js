@@ -38,5 +38,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryTint,
   },
   texts: { flex: 1, paddingVertical: spacing.sm },
-  undo: { maxWidth: '40%', paddingHorizontal: spacing.md },
+  undo: { maxWidth: '46%', paddingHorizontal: spacing.sm },
 }));

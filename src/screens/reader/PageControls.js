@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { StepControls } from './StepControls';
 
 /** Turns pages without a swipe, and opens the list of pages. */
@@ -25,9 +25,7 @@ export function PageControls({ pageIndex, pageCount, onPageIndexChange, onShowPa
         style={styles.jumpButton}
       >
         <Icon name="grid-outline" color="textMuted" size={sizes.iconSmall} />
-        <AppText variant="row" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {`${pageNumber} / ${pageCount}`}
-        </AppText>
+        <AppText variant="row">{`${pageNumber} / ${pageCount}`}</AppText>
       </Touchable>
     </StepControls>
   );
@@ -38,7 +36,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
 });

@@ -19,6 +19,7 @@ function StepButton({ icon, text, label, onPress, style }) {
         variant="row"
         color="primary"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.text}
       >
@@ -62,7 +63,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
   },
   text: { flexShrink: 1 },
   reversed: { flexDirection: 'row-reverse' },
