@@ -4,11 +4,12 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+import psycopg
 import pytest
 from fastapi.testclient import TestClient
 
 from halka import jobs
-from tests.databases import SERVER_DIRECTORY, Database
+from tests.databases import SERVER_DIRECTORY, Database, create_migrated_database
 from tests.factories import create_user
 from tests.live_sessions.helpers import backdate_session, create_session
 from tests.servers import wait_until
@@ -69,3 +70,11 @@ def test_a_worker_on_redis_runs_a_task(
     code = create_expired_session(client, database)
     with run_task_in_worker(jobs.purge_ended_sessions.name, redis_environment):
         wait_until(lambda: not is_stored(database, code))
+
+
+def test_a_new_database_has_the_queue_so_that_no_processes_race_to_create_it(
+    database_url: str,
+) -> None:
+    with create_migrated_database() as url, psycopg.connect(url) as connection:
+        queue_names = connection.execute("SELECT name FROM jobs.kombu_queue").fetchall()
+    assert queue_names == [(jobs.app.conf.task_default_queue,)]

@@ -7,9 +7,30 @@ revision = "0001"
 down_revision = None
 
 
+def create_broker_schema() -> None:
+    """The tables and queue of kombu's SQLAlchemy transport, used when REDIS_URL is not set.
+
+    kombu would create them on first use, which fails when two processes do so at once.
+    """
+    op.execute("""
+        CREATE SCHEMA jobs
+        CREATE SEQUENCE queue_id_sequence
+        CREATE SEQUENCE message_id_sequence
+        CREATE TABLE kombu_queue (id integer PRIMARY KEY, name varchar(200) UNIQUE)
+        CREATE TABLE kombu_message (
+            id integer PRIMARY KEY,
+            visible boolean,
+            timestamp timestamp,
+            payload text NOT NULL,
+            version smallint NOT NULL,
+            queue_id integer REFERENCES kombu_queue
+        )
+    """)
+    op.execute("INSERT INTO jobs.kombu_queue VALUES (nextval('jobs.queue_id_sequence'), 'celery')")
+
+
 def upgrade() -> None:
-    # Celery creates its broker tables here when REDIS_URL is not set.
-    op.execute("CREATE SCHEMA jobs")
+    create_broker_schema()
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "groups",
