@@ -50,15 +50,28 @@ export function createRealtime({ createSocket, apiUrl, tokens }) {
   /** `members` are the ones to notify: all of them after a reconnect, else only the new one. */
   function sendJoin(room, members) {
     emitWithAck(room.joinEvent, room.payload).then(
-      (acknowledgement) =>
+      (acknowledgement) => {
+        // The socket stays connected while the database is down, so no reconnect repeats the join.
+        const isRetryable = acknowledgement.code === 'service_unavailable' && room.members.size > 0;
+        if (isRetryable) room.retryTimer.schedule();
+        else room.retryTimer.reset();
         members
           .filter((member) => room.members.has(member))
-          .forEach((member) => member.onJoin?.(acknowledgement)),
+          .forEach((member) => member.onJoin?.(acknowledgement));
+      },
       (error) => {
         // An unanswered join means a half-open connection. Reconnecting joins every room again.
         if (error.code === 'timeout') socket.disconnect();
       },
     );
+  }
+
+  const rejoinRoom = (room) => sendJoin(room, [...room.members]);
+
+  function createRoom(joinEvent, payload) {
+    const room = { joinEvent, payload, members: new Set() };
+    room.retryTimer = createBackoffTimer(() => rejoinRoom(room));
+    return room;
   }
 
   /**
@@ -67,7 +80,7 @@ export function createRealtime({ createSocket, apiUrl, tokens }) {
    */
   function joinRoom({ joinEvent, leaveEvent, payload, onJoin }) {
     const roomKey = JSON.stringify([joinEvent, payload]);
-    const room = rooms.get(roomKey) ?? { joinEvent, payload, members: new Set() };
+    const room = rooms.get(roomKey) ?? createRoom(joinEvent, payload);
     const member = { onJoin };
     rooms.set(roomKey, room);
     room.members.add(member);
@@ -76,6 +89,7 @@ export function createRealtime({ createSocket, apiUrl, tokens }) {
     return () => {
       if (!room.members.delete(member) || room.members.size > 0) return;
       rooms.delete(roomKey);
+      room.retryTimer.reset();
       if (leaveEvent) emit(leaveEvent, payload);
     };
   }
@@ -89,7 +103,7 @@ export function createRealtime({ createSocket, apiUrl, tokens }) {
     isConnecting = false;
     rejectedToken = null;
     reconnectTimer.reset();
-    rooms.forEach((room) => sendJoin(room, [...room.members]));
+    rooms.forEach(rejoinRoom);
   });
   socket.on('disconnect', scheduleReconnect);
   socket.on('connect_error', (error) => {

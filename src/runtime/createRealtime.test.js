@@ -1,10 +1,11 @@
 import { createFakeSocket } from '../../dev/services/fakeSocket';
 import { createRealtime } from './createRealtime';
 
+const UNAVAILABLE = { ok: false, code: 'service_unavailable' };
 const ROOM = { joinEvent: 'join', leaveEvent: 'leave', payload: { groupId: 'g' } };
 
-async function startRealtime() {
-  const socket = createFakeSocket();
+async function startRealtime(socketOptions) {
+  const socket = createFakeSocket(socketOptions);
   const tokens = { renewToken: async (rejectedToken) => (rejectedToken ? 'renewed' : 'first') };
   const realtime = createRealtime({ createSocket: () => socket, tokens });
   realtime.start();
@@ -25,6 +26,28 @@ test.each(['transport close', 'io server disconnect'])('rejoins after "%s"', asy
   await jest.runAllTimersAsync();
 
   expect(onJoin).toHaveBeenCalledTimes(2);
+});
+
+test('repeats a join that was refused while the database was down', async () => {
+  const acknowledgements = [UNAVAILABLE, UNAVAILABLE, { ok: true }];
+  const { realtime } = await startRealtime({ acknowledge: () => acknowledgements.shift() });
+  const onJoin = jest.fn();
+
+  realtime.joinRoom({ ...ROOM, onJoin });
+  await jest.runAllTimersAsync();
+
+  expect(onJoin).toHaveBeenLastCalledWith({ ok: true });
+});
+
+test('does not repeat the join of a room that was left', async () => {
+  const { realtime, listEvents } = await startRealtime({ acknowledge: () => UNAVAILABLE });
+  const leaveRoom = realtime.joinRoom(ROOM);
+  await jest.advanceTimersByTimeAsync(0);
+
+  leaveRoom();
+  await jest.runAllTimersAsync();
+
+  expect(listEvents()).toEqual(['join', 'leave']);
 });
 
 test('leaves a room only when its last caller has left', async () => {
