@@ -22,16 +22,21 @@ function convertError(cause) {
   return new ApiError({ code: data.code, status, detail: data.detail });
 }
 
+/** The generated client validates no body for a 204 route, where a proxy's page would pass. */
+function rejectProxyPage(response) {
+  if (response.status === 204 || typeof response.data !== 'string') return response;
+  throw new ApiError({ code: 'network_unreachable', detail: 'The response body is not JSON.' });
+}
+
 /**
  * Returns one function per OpenAPI operation, without token handling. Each takes
  * `{ path, query, body, token }` and resolves to validated data or throws an ApiError.
  * `adapter` optionally replaces axios's transport.
  */
 export function createPublicApi(apiUrl, adapter) {
-  const client = createClient({
-    baseURL: apiUrl,
-    axios: createAxios({ timeout: REQUEST_TIMEOUT_MS, adapter }),
-  });
+  const axios = createAxios({ timeout: REQUEST_TIMEOUT_MS, adapter });
+  axios.interceptors.response.use(rejectProxyPage);
+  const client = createClient({ baseURL: apiUrl, axios });
 
   const wrapOperation =
     (operation) =>

@@ -23,6 +23,12 @@ test.each([
   await expect(api.listGroups()).rejects.toMatchObject({ name: 'ApiError', ...expected });
 });
 
+test("does not take a proxy's page with status 200 for a confirmed write", async () => {
+  const api = await createApiFor(200, '<html>');
+
+  await expect(api.deleteCurrentUser()).rejects.toMatchObject({ code: 'network_unreachable' });
+});
+
 test('gives each request a timeout of 10 seconds', async () => {
   const adapter = jest.fn(async () => ({ status: 200, data: [], headers: {} }));
 
