@@ -49,12 +49,14 @@ export function createQueryPersistence({ queryClient, storage, getUserId }) {
 
   async function restoreQueries() {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    // Listed before reading, so that the next save also removes entries that cannot be read.
+    storedData = new Map(keys.map((key) => [key, null]));
     for (const [key, value] of await storage.multiGet(keys)) {
       const { version, userId, queryKey, data } = JSON.parse(value);
-      const isUsable = version === CACHE_VERSION && userId === getUserId();
+      if (version !== CACHE_VERSION || userId !== getUserId()) continue;
       // `updatedAt` makes restored data stale, so its first use refetches it.
-      if (isUsable) queryClient.setQueryData(queryKey, data, { updatedAt: 1 });
-      storedData.set(key, isUsable ? data : null);
+      queryClient.setQueryData(queryKey, data, { updatedAt: 1 });
+      storedData.set(key, data);
     }
   }
 

@@ -57,3 +57,13 @@ test('writes only the query that changed', async () => {
 
   expect(storage.multiSet.mock.calls).toEqual([[[['halka.query.["plans"]', expect.any(String)]]]]);
 });
+
+test('removes the entries after an unreadable one, so that none outlives its user', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const entries = ['groups', 'plans'].map((name) => [`halka.query.["${name}"]`, '{']);
+  const storage = createMemoryStorage(new Map(entries));
+
+  await (await startCache(storage)).save();
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
