@@ -148,3 +148,13 @@ test('reports a mark whose membership is gone', async () => {
 
   expect(listReportKeys()).toEqual(['account:sync.markRefused.notMember']);
 });
+
+test('reports a mark on a part that was reopened and claimed again since', async () => {
+  await markOffline(7);
+  await releaseParts(admin, group, [7]);
+  await claimParts(user, group, [7]);
+
+  await phone.drainQueue();
+
+  expect(listReportKeys()).toEqual(['account:sync.markRefused.changed']);
+});

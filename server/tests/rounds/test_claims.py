@@ -5,6 +5,7 @@ from tests.factories import (
     ApiUser,
     Json,
     apply_part_action,
+    complete_round,
     create_group,
     get_board,
     get_part,
@@ -12,6 +13,7 @@ from tests.factories import (
     parse_error,
     parse_success,
     send_part_action,
+    start_next_round,
 )
 
 
@@ -98,3 +100,18 @@ def test_batch_claim_refuses_a_part_of_another_group(
 ) -> None:
     other_part = get_part(admin, create_group(admin), 1)
     assert parse_error(claim_parts(member, [part, other_part])) == (404, "part_not_found")
+
+
+@pytest.mark.parametrize("action", ["claim", "release"])
+def test_part_of_a_past_round_is_refused(admin: ApiUser, group: Json, action: str) -> None:
+    part = get_part(admin, group, 1)
+    complete_round(group, admin)
+    start_next_round(admin, group)
+    assert parse_error(send_part_action(admin, action, part)) == (409, "round_closed")
+
+
+def test_batch_claim_in_a_past_round_is_refused(admin: ApiUser, group: Json) -> None:
+    parts = get_board(admin, group)["parts"]
+    complete_round(group, admin)
+    start_next_round(admin, group)
+    assert parse_error(claim_parts(admin, parts)) == (409, "round_closed")
