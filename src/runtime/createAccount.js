@@ -55,8 +55,7 @@ export function createAccount({ api, publicApi, connection, identity, queue, use
         const { token, user } = await publicApi.createToken({ body: { recoveryCode } });
         const { userId, isOnboarded } = identity.store.getState();
         if (user.id === userId) throw new ApiError({ code: 'recovery_code_already_active' });
-        if (isOnboarded) await queue.flush();
-        if (queue.store.getState().writes.length > 0) throw new ApiError({ code: 'writes_unsent' });
+        await queue.drain();
         const hasCurrentData = isOnboarded && (await hasGroupsOrPlans());
         return { recoveryCode, token, user, hasCurrentData };
       }),

@@ -102,6 +102,13 @@ export function createWriteQueue(options) {
     await activeFlush;
   }
 
+  /** Sends the queue before a request that must not overtake it. Rejects if a write remains. */
+  async function drain() {
+    await flush();
+    if (getFirstWrite() === undefined) return;
+    throw new ApiError({ code: isOnline() ? 'writes_unsent' : 'needs_connection' });
+  }
+
   const dismissReports = (reportIds) =>
     commit(({ reports }) => ({ reports: reports.filter(({ id }) => !reportIds.includes(id)) }));
 
@@ -110,5 +117,5 @@ export function createWriteQueue(options) {
     retryTimer.reset();
   }
 
-  return { store, load, enqueue, flush, dismissReports, clear, stop };
+  return { store, load, enqueue, flush, drain, dismissReports, clear, stop };
 }

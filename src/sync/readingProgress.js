@@ -3,6 +3,10 @@ export const COUNTER_KIND = 'counter';
 
 export const readingKeys = { positions: () => ['positions'], counters: () => ['counters'] };
 
+export function getCountersQueryOptions(api) {
+  return { queryKey: readingKeys.counters(), queryFn: () => api.listCounters() };
+}
+
 /** Returns the newest of `positions` for each book, newest first. */
 export function selectNewestPositions(positions) {
   return [...positions]

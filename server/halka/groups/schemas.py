@@ -1,6 +1,6 @@
 from datetime import date, datetime
 from typing import Annotated, Literal, Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field, computed_field, model_validator
 
@@ -39,6 +39,9 @@ class GroupCreate(HizbPlanChoice):
     mode: DistributionMode
     is_public: bool
     expected_members: Annotated[int, Field(ge=1, le=100)] | None = None
+    idempotency_key: UUID = Field(
+        default_factory=uuid4, description="A repeat with the same key returns the same group."
+    )
 
     @model_validator(mode="after")
     def validate_mode(self) -> Self:

@@ -1,11 +1,11 @@
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from halka.codes.allocation import allocate_code
 from halka.errors import GroupNotFoundError, MemberNotFoundError
-from halka.groups.access import lock_group_as_admin
+from halka.groups.access import get_membership, lock_group_as_admin
 from halka.groups.memberships import add_member
 from halka.groups.models import Group, Membership
 from halka.groups.queries import find_group_preview
@@ -16,7 +16,13 @@ from halka.text import fold_search_text
 
 
 async def create_group(session: AsyncSession, user_id: UUID, request: GroupCreate) -> Group:
+    # Deriving the id recognises a repeat without storing the key, and no two users' keys collide.
+    group_id = uuid5(user_id, str(request.idempotency_key))
+    if existing_group := await session.get(Group, group_id):
+        await get_membership(session, group_id, user_id)
+        return existing_group
     group = Group(
+        id=group_id,
         name=request.name,
         search_name=fold_search_text(request.name),
         book=request.book,

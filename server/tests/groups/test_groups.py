@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import httpx
 import pytest
 from fastapi.testclient import TestClient
@@ -11,10 +13,12 @@ from tests.factories import (
     Json,
     build_group,
     create_group,
+    create_member,
     create_user,
     get_board,
     parse_error,
     parse_success,
+    remove_member,
 )
 
 
@@ -115,3 +119,26 @@ def test_group_count_is_limited(
 ) -> None:
     monkeypatch.setattr(settings, "max_groups_per_user", 1)
     assert parse_error(admin.post("/api/groups", build_group())) == (409, "too_many_groups")
+
+
+def test_repeated_creation_returns_the_same_group(admin: ApiUser) -> None:
+    key = str(uuid4())
+    groups = [create_group(admin, idempotencyKey=key) for _ in range(2)]
+    assert groups[0] == groups[1]
+
+
+def test_idempotency_key_of_another_user_creates_a_separate_group(client: TestClient) -> None:
+    key = str(uuid4())
+    groups = [create_group(create_user(client), idempotencyKey=key) for _ in range(2)]
+    assert groups[0]["id"] != groups[1]["id"]
+
+
+def test_repeated_creation_does_not_show_the_group_to_a_former_member(
+    client: TestClient, admin: ApiUser
+) -> None:
+    key = str(uuid4())
+    group = create_group(admin, idempotencyKey=key)
+    create_member(client, group)
+    remove_member(admin, group, admin)
+    response = admin.post("/api/groups", build_group(idempotencyKey=key))
+    assert parse_error(response) == (404, "group_not_found")

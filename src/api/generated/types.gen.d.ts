@@ -184,6 +184,12 @@ export type GroupCreate = {
    * Expectedmembers
    */
   expectedMembers?: number | null;
+  /**
+   * Idempotencykey
+   *
+   * A repeat with the same key returns the same group.
+   */
+  idempotencyKey?: string;
 };
 /**
  * GroupPreview

@@ -1,11 +1,18 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { createFakeSocket } from '../../../dev/services/fakeSocket';
-import { RuntimeContext } from '../../runtime/RuntimeContext';
 import { getCachedBoard } from '../../sync/groupCache';
-import { claimParts, createGroup, createUser, getBoard, joinGroup } from '../../testing/api';
-import '../../testing/configureRendering';
+import {
+  callApi,
+  claimParts,
+  createGroup,
+  createUser,
+  getBoard,
+  joinGroup,
+  markPartsRead,
+  releaseParts,
+} from '../../testing/api';
+import { renderHookOnPhone } from '../../testing/renderHookOnPhone';
 import { sendRequest, startPhone } from '../../testing/testPhone';
 import { useBoardQuery } from './useBoardQuery';
 import { useClaimPartsMutation } from './useClaimPartsMutation';
@@ -15,20 +22,11 @@ import { useReleasePartMutation } from './useReleasePartMutation';
 
 let user, member, group, groupId, phone, socket;
 
-function renderWithRuntime(useHooks) {
-  const wrapper = ({ children }) => (
-    <RuntimeContext value={phone.runtime}>
-      <QueryClientProvider client={phone.runtime.queryClient}>{children}</QueryClientProvider>
-    </RuntimeContext>
-  );
-  return renderHook(useHooks, { wrapper }).result;
-}
-
 const waitForFetches = () => waitFor(() => expect(phone.runtime.queryClient.isFetching()).toBe(0));
 const getServerPart = async (index) => (await getBoard(user, group)).parts[index - 1];
 
 async function renderBoardHooks() {
-  const result = renderWithRuntime(() => ({
+  const result = renderHookOnPhone(phone, () => ({
     query: useBoardQuery(groupId),
     claim: useClaimPartsMutation().mutateAsync,
     release: useReleasePartMutation().mutateAsync,
@@ -113,6 +111,18 @@ test('a lost claim shows at once and then rolls back to the winner', async () =>
   await waitFor(() => expect(board.getPart(5).claimedBy).toBe(member.id));
 });
 
+test('a claim with a stale version says that someone took the part', async () => {
+  const board = await renderBoardHooks();
+  await claimParts(member, group, [5]);
+  await releaseParts(member, group, [5]);
+
+  const error = await act(() =>
+    board.claim({ groupId, parts: [board.getPart(5)] }).catch((cause) => cause),
+  );
+
+  expect(error.code).toBe('part_taken');
+});
+
 test('an offline claim is refused', async () => {
   const board = await renderBoardHooks();
   phone.setConnected(false);
@@ -154,8 +164,18 @@ test('a mark counts when its claim is still in flight', async () => {
   expect((await getServerPart(5)).state).toBe('read');
 });
 
+test('a mark on the board resets a counter from another phone', async () => {
+  await callApi(user, 'PUT', '/api/counters/quran:1:1', { count: 2, target: 3 });
+  const board = await renderBoardHooks();
+
+  await act(() => board.markPartsRead({ groupId, parts: [board.getPart(1)] }));
+  await act(phone.drainQueue);
+
+  expect(await callApi(user, 'GET', '/api/counters')).toMatchObject([{ count: 0 }]);
+});
+
 test('a burst of events refetches the group list once', async () => {
-  const result = renderWithRuntime(useGroupsQuery);
+  const result = renderHookOnPhone(phone, useGroupsQuery);
   await waitFor(() => expect(socket.emittedEvents).toHaveLength(1));
   await waitForFetches();
   await claimParts(member, group, [1, 2, 3]);
@@ -171,7 +191,27 @@ test('a burst of events refetches the group list once', async () => {
 test("the group list caches the board that holds the user's parts", async () => {
   await claimParts(user, group, [7]);
 
-  renderWithRuntime(useGroupsQuery);
+  renderHookOnPhone(phone, useGroupsQuery);
 
   await waitFor(() => expect(getCachedBoard(phone.runtime.queryClient, groupId)).toBeDefined());
+});
+
+test('the group list replaces a cached board that lacks an undo from another phone', async () => {
+  await markPartsRead(user, group, [7]);
+  await phone.loadBoard(group);
+  const { id, version } = await getServerPart(7);
+  await callApi(user, 'POST', `/api/parts/${id}/undo`, { version });
+
+  renderHookOnPhone(phone, useGroupsQuery);
+
+  await waitFor(() => expect(phone.getPart(group, 7).state).toBe('claimed'));
+});
+
+test('the group list caches the board of a Hizb group', async () => {
+  const plan = { hizbPlanDays: 7, hizbStartDate: '2026-03-01' };
+  const { id } = await createGroup(user, { book: 'hizb', mode: 'perMember', ...plan });
+
+  renderHookOnPhone(phone, useGroupsQuery);
+
+  await waitFor(() => expect(getCachedBoard(phone.runtime.queryClient, id)).toBeDefined());
 });

@@ -7,12 +7,14 @@ import { getBoardQueryOptions, getCachedBoard, refetchGroupList } from '../../sy
 import { joinGroupRoom } from '../../sync/groupEvents';
 import { PART_MARK_KIND } from '../../sync/partMarks';
 import { overlayMarksOnSummaries } from '../../utils/boardChanges';
+import { listClaimedParts } from '../../utils/roundProgress';
 import { useIdentity } from '../useIdentity';
 import { usePendingWrites } from '../usePendingWrites';
 
 function hasClaimedParts(board, group, userId) {
-  const isClaimedByUser = (index) => board.parts[index - 1].claimedBy === userId;
-  return board?.round.id === group.currentRoundId && group.myClaimedIndexes.every(isClaimedByUser);
+  if (board?.round.id !== group.currentRoundId) return false;
+  const cachedIndexes = listClaimedParts(board.parts, userId).map(({ index }) => index);
+  return group.myClaimedIndexes.every((index) => cachedIndexes.includes(index));
 }
 
 /** Marking a part offline needs its board, so a board that lacks the user's parts is fetched. */
@@ -23,7 +25,8 @@ function updateCachedBoards({ api, queryClient, userId }, groups) {
     predicate: ({ queryKey: [, groupId] }) => !groups.some(({ id }) => id === groupId),
   });
   for (const group of groups) {
-    if (group.myClaimedIndexes.length === 0) continue;
+    const hasOwnReading = group.book === 'hizb' || group.myClaimedIndexes.length > 0;
+    if (!hasOwnReading) continue;
     if (hasClaimedParts(getCachedBoard(queryClient, group.id), group, userId)) continue;
     queryClient.prefetchQuery({ ...getBoardQueryOptions(api, group.id), staleTime: 0 });
   }

@@ -11,7 +11,7 @@ export function useLeaveGroupMutation({ onLeft } = {}) {
   return useMutation({
     async mutationFn({ groupId }) {
       // Queued marks count only while the user is a member.
-      await queue.flush();
+      await queue.drain();
       await api.deleteMembership({ path: { groupId, userId } });
     },
     onSuccess(_data, { groupId }) {

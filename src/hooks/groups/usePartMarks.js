@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { finishReading } from '../../sync/finishReading';
 import { getCachedBoard } from '../../sync/groupCache';
 import { enqueuePartMarks } from '../../sync/partMarks';
 import { getPartsReading } from '../../utils/roundProgress';
+import { useFinishReading } from '../reading/useFinishReading';
 import { waitForPartMutations } from './partMutations';
 
 /** Both functions take parts of a board, work offline, and resolve once the write is persisted. */
 export function usePartMarks() {
   const runtime = useRuntime();
+  const finishReading = useFinishReading();
   return useMemo(() => {
     async function enqueueIntent(groupId, parts, intent) {
       await waitForPartMutations(runtime.queryClient, parts);
@@ -23,9 +24,9 @@ export function usePartMarks() {
           parts.map(({ index }) => index),
         );
         await enqueueIntent(groupId, parts, { action: 'read', viaPrint });
-        await finishReading(runtime, { scopeId: groupId, reading });
+        await finishReading({ scopeId: groupId, reading });
       },
       undoPartsRead: ({ groupId, parts }) => enqueueIntent(groupId, parts, { action: 'undo' }),
     };
-  }, [runtime]);
+  }, [runtime, finishReading]);
 }

@@ -9,7 +9,7 @@ export function useRedistributeRoundMutation() {
   return useMutation({
     async mutationFn({ roundId }) {
       // Otherwise a bab with a queued mark would go to another member.
-      await queue.flush();
+      await queue.drain();
       return api.redistributeRound({ path: { roundId } });
     },
     onSuccess: (board) => storeBoard(queryClient, board),

@@ -15,7 +15,7 @@ export function useReleasePartMutation() {
 
   async function releasePart({ groupId, part }) {
     // A queued undo of this part must reach the server first.
-    if (part.isPending) await queue.flush();
+    if (part.isPending) await queue.drain();
     const { id, version, claimedBy } = getCachedPart(queryClient, groupId, part);
     // After a lost claim, an admin's Undo must not release the winner's part.
     if (claimedBy !== (part.claimedBy ?? userId)) return;

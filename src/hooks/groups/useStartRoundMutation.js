@@ -5,10 +5,13 @@ import { refetchGroup, storeBoard } from '../../sync/groupCache';
 
 /** Takes `{ groupId, currentRoundId }` and resolves to the board of the next round. */
 export function useStartRoundMutation() {
-  const { api, queryClient } = useRuntime();
+  const { api, queryClient, queue } = useRuntime();
   return useMutation({
-    mutationFn: ({ groupId, currentRoundId }) =>
-      api.createRound({ path: { groupId }, body: { currentRoundId } }),
+    async mutationFn({ groupId, currentRoundId }) {
+      // The board shows the round complete as soon as its last marks are queued.
+      await queue.drain();
+      return api.createRound({ path: { groupId }, body: { currentRoundId } });
+    },
     onSuccess: (board) => storeBoard(queryClient, board),
     onError(_error, { groupId }) {
       refetchGroup(queryClient, groupId);

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { finishReading } from '../../sync/finishReading';
 import {
   buildHizbPlanChangeWrite,
   buildMarkWrite,
   buildPlanCreateWrites,
   buildPlanDeleteWrite,
 } from '../../sync/planWrites';
+import { useFinishReading } from '../reading/useFinishReading';
 
 /** Every plan mutation works offline: it succeeds once its writes are persisted in the queue. */
 function useQueuedMutation(buildWrites) {
@@ -26,12 +26,13 @@ export function useDeletePlanMutation() {
 
 /** Takes `{ day, isRead }`, where `day` is a PlanDay of a solo plan or a Hizb plan. */
 export function useMarkDayMutation() {
-  const runtime = useRuntime();
+  const { queue } = useRuntime();
+  const finishReading = useFinishReading();
   return useMutation({
     async mutationFn({ day, isRead }) {
-      await runtime.queue.enqueue([buildMarkWrite(day, isRead)]);
+      await queue.enqueue([buildMarkWrite(day, isRead)]);
       const scopeId = day.source.planId ?? day.source.groupId;
-      if (isRead) await finishReading(runtime, { scopeId, reading: day.reading });
+      if (isRead) await finishReading({ scopeId, reading: day.reading });
     },
   });
 }
