@@ -20,6 +20,7 @@ from halka.live_sessions.rooms import (
 from halka.live_sessions.schemas import (
     AudioEvent,
     JoinRequest,
+    LeaveRequest,
     LiveSessionPublic,
     MicrophoneEvent,
     MuteRequest,
@@ -72,11 +73,16 @@ async def join_session(sid: str, request: JoinRequest) -> dict[str, Any]:
     }
 
 
-async def leave_session(sid: str, event: SessionEvent) -> None:
+async def leave_session(sid: str, request: LeaveRequest) -> None:
     server = get_socket_server()
-    if get_host_room(event.code) in server.rooms(sid):
-        await end_session(sid, event)
-    for room in list_session_rooms(event.code):
+    rooms = list_session_rooms(request.code)
+    if get_host_room(request.code) in server.rooms(sid):
+        if request.role == "listener":
+            # A host who opens their own link has both roles on one socket.
+            rooms = [get_listener_room(request.code), get_audio_room(request.code)]
+        else:
+            await end_session(sid, request)
+    for room in rooms:
         await server.leave_room(sid, room)
 
 
@@ -120,7 +126,7 @@ async def relay_audio(sid: str, event: AudioEvent) -> None:
 
 def register_live_session_handlers(server: socketio.AsyncServer) -> None:
     register_request_handler(server, "session:join", JoinRequest, join_session)
-    register_request_handler(server, "session:leave", SessionEvent, leave_session)
+    register_request_handler(server, "session:leave", LeaveRequest, leave_session)
     register_request_handler(server, "session:mute", MuteRequest, set_muted)
     register_request_handler(server, PAGE_EVENT, PageEvent, change_page)
     register_request_handler(server, MICROPHONE_EVENT, MicrophoneEvent, change_microphone)

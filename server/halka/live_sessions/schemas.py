@@ -19,6 +19,7 @@ PageId = Annotated[
         pattern=f"^(quran:juz{NUMBER}:p{NUMBER}|cevsen:bab{NUMBER}|hizb:portion{NUMBER}:p{NUMBER})$"
     ),
 ]
+Role = Literal["host", "listener"]
 VerseKey = Annotated[str, Field(pattern="^(quran|cevsen|hizb):[A-Za-z0-9:-]{1,60}$")]
 
 
@@ -51,11 +52,17 @@ class JoinRequest(ApiSchema):
     """`code` is text as typed or pasted. Later events use the code in the acknowledgement."""
 
     code: str = Field(max_length=2000)
-    role: Literal["host", "listener"] = "listener"
+    role: Role = "listener"
 
 
 class SessionEvent(ApiSchema):
     code: SessionCode
+
+
+class LeaveRequest(SessionEvent):
+    """Without `role`, the socket leaves in every role that it has."""
+
+    role: Role | None = None
 
 
 class PageEvent(SessionEvent):

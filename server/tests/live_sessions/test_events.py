@@ -143,6 +143,12 @@ async def test_a_listener_who_left_gets_no_pages(host: Participant, listener: Pa
     assert await listener.drain_events("page") == []
 
 
+async def test_a_host_who_opens_and_leaves_their_own_link_keeps_hosting(host: Participant) -> None:
+    await host.send("join", role="listener")
+    await host.send("leave", role="listener")
+    assert (await host.send("page", page=NEXT_PAGE))["ok"]
+
+
 async def test_deleting_the_host_ends_the_session(host: Participant, listener: Participant) -> None:
     parse_success(host.user.delete("/api/users/me"))
     assert (await listener.receive("end"))["reason"] == "hostLeft"
