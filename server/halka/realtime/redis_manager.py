@@ -36,9 +36,9 @@ class RedisManager(socketio.AsyncRedisManager, LiveSessionManager):  # type: ign
         super().__init__(url, channel=channel, redis_options=options)
 
     def drop_local_sockets(self) -> None:
-        for _, eio_sid in list(self.get_participants("/", None)):
-            # Closing the transport, unlike a Socket.IO disconnect, makes the client reconnect.
-            self.server.start_background_task(self.server.eio.disconnect, eio_sid)
+        for sid, _ in list(self.get_participants("/", None)):
+            # Not `eio.disconnect`: the JavaScript client ignores Engine.IO's close packet.
+            self.server.start_background_task(self.server.disconnect, sid, ignore_queue=True)
 
     async def _listen(self) -> AsyncIterator[bytes]:
         """The pub/sub backend hook of python-socketio: yields each published message."""
