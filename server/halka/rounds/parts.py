@@ -74,6 +74,8 @@ async def mark_part_read(
 ) -> Part:
     group, part = await lock_part(session, part_id, user_id)
     if transitions.is_own_in_state(part, user_id, PartState.READ):
+        # A repeat: the first attempt may have committed and died before it could publish.
+        publish_part_changed(session, group.id, part)
         return part
     require_current_round(group, part.round_id)
     transitions.apply_read_mark(part, user_id, mark)
@@ -85,6 +87,7 @@ async def mark_part_read(
 async def undo_part_read(session: AsyncSession, part_id: UUID, user_id: UUID, version: int) -> Part:
     group, part = await lock_part(session, part_id, user_id)
     if transitions.is_own_in_state(part, user_id, PartState.CLAIMED):
+        publish_part_changed(session, group.id, part)
         return part
     require_current_round(group, part.round_id)
     transitions.apply_undo(part, user_id, version)

@@ -84,6 +84,17 @@ async def test_each_part_action_publishes_the_part(
         assert await socket.wait_for_event("part:changed") == part | {"groupId": group["id"]}
 
 
+@pytest.mark.parametrize("action", ["read", "undo"])
+async def test_repeated_mark_publishes_the_part_again(
+    admin: ApiUser, group: Json, socket: SocketClient, action: str
+) -> None:
+    part = apply_part_action(admin, "claim", get_part(admin, group, 5))
+    part = apply_part_action(admin, action, part)
+    await socket.drain_events("part:changed")
+    apply_part_action(admin, action, part)
+    assert await socket.wait_for_event("part:changed") == part | {"groupId": group["id"]}
+
+
 async def test_rolled_back_write_publishes_nothing(
     admin: ApiUser, group: Json, socket: SocketClient
 ) -> None:

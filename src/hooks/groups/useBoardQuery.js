@@ -11,12 +11,16 @@ import { useIsOnline } from '../useIsOnline';
 import { usePendingWrites } from '../usePendingWrites';
 import { usePartIntentsInFlight } from './partMutations';
 
+// An event is lost when a server process dies between its commit and its publish.
+const POLL_INTERVAL_MS = 60_000;
+
 /**
  * A group's live `{ group, round, members, parts }`, with the user's unconfirmed changes shown.
  * A part object keeps its identity until that part changes. A user who is no longer a member gets
  * the error `group_not_found` and no data. Without `groupId` the query is disabled.
+ * With `isPolled`, a board that has not changed for POLL_INTERVAL_MS is refetched.
  */
-export function useBoardQuery(groupId) {
+export function useBoardQuery(groupId, { isPolled = false } = {}) {
   const { api, queryClient, realtime } = useRuntime();
   const { userId } = useIdentity();
   const isOnline = useIsOnline();
@@ -41,6 +45,7 @@ export function useBoardQuery(groupId) {
     ...getBoardQueryOptions(api, groupId),
     enabled: Boolean(groupId),
     refetchOnMount: 'always',
+    refetchInterval: isPolled && isOnline && POLL_INTERVAL_MS,
     select,
   });
   return query.error?.code === 'group_not_found' ? { ...query, data: undefined } : query;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +15,7 @@ import { RedistributeSheet } from './RoundSheets';
 export function BoardScreen({ navigation, route }) {
   const { groupId } = route.params;
   const { t } = useTranslation('groups');
-  const boardQuery = useBoardQuery(groupId);
+  const boardQuery = useBoardQuery(groupId, { isPolled: useIsFocused() });
   const [activeSheet, setActiveSheet] = useState(null);
   const closeSheet = () => setActiveSheet(null);
   const board = boardQuery.data;
