@@ -3,8 +3,8 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, select
+from sqlalchemy import text
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from halka.errors import InvalidRequestError
@@ -13,7 +13,6 @@ from halka.groups.models import Membership
 from halka.plans.errors import HizbPlanChangedError
 from halka.plans.models import DayStatus, HizbProgress
 from halka.plans.schemas import (
-    HizbMarkPublic,
     HizbMarkUpdate,
     HizbPlan,
     HizbPlanChange,
@@ -23,6 +22,28 @@ from halka.realtime.events import publish_board_refresh
 
 # Bounds the rows that one plan change writes: twenty years.
 MAX_ELAPSED_DAYS = 7305
+
+# PostgreSQL aggregates the marks: an ORM object for each day of several years costs far more.
+PROGRESS_QUERY = text("""
+SELECT m.group_id, m.hizb_plan_days AS plan_days, m.hizb_start_date AS start_date, (
+    SELECT coalesce(json_agg(mark ORDER BY date), '[]') FROM (
+        SELECT date, day_index, plan_days, status FROM hizb_progress
+        WHERE group_id = m.group_id AND user_id = m.user_id
+    ) mark
+) AS marks
+FROM memberships m
+WHERE m.user_id = :user_id AND m.hizb_plan_days IS NOT NULL
+ORDER BY m.joined_at
+""")
+# One statement for a plan of any age, where a list of parameter sets would run one per day.
+INSERT_MISSED_DAYS = text("""
+INSERT INTO hizb_progress (group_id, user_id, plan_days, status, date, day_index)
+SELECT :group_id, :user_id, :plan_days, 'missed', date, day_index
+FROM unnest(CAST(:dates AS date[]), CAST(:day_indexes AS integer[])) AS day (date, day_index)
+WHERE date NOT IN (
+    SELECT date FROM hizb_progress WHERE group_id = :group_id AND user_id = :user_id
+)
+""")
 
 
 def get_hizb_plan(membership: Membership) -> HizbPlan:
@@ -43,23 +64,8 @@ async def lock_membership(session: AsyncSession, group_id: UUID, user_id: UUID) 
 
 
 async def list_progress(session: AsyncSession, user_id: UUID) -> list[HizbProgressPublic]:
-    rows = await session.exec(
-        select(Membership, HizbProgress)
-        .outerjoin(HizbProgress)
-        .where(Membership.user_id == user_id, col(Membership.hizb_plan_days).is_not(None))
-        .order_by(col(Membership.joined_at), col(HizbProgress.date))
-    )
-    progress_by_group: dict[UUID, HizbProgressPublic] = {}
-    for membership, mark in rows:
-        group_id = membership.group_id
-        if group_id not in progress_by_group:
-            plan = get_hizb_plan(membership)
-            progress_by_group[group_id] = HizbProgressPublic(
-                group_id=group_id, plan_days=plan.plan_days, start_date=plan.start_date, marks=[]
-            )
-        if mark is not None:
-            progress_by_group[group_id].marks.append(HizbMarkPublic.model_validate(mark))
-    return list(progress_by_group.values())
+    rows = await (await session.connection()).execute(PROGRESS_QUERY, {"user_id": user_id})
+    return [HizbProgressPublic.model_validate(dict(row)) for row in rows.mappings()]
 
 
 async def mark_day(
@@ -105,18 +111,14 @@ async def store_missed_days(session: AsyncSession, membership: Membership, end_d
             f"plan.startDate must be at most {MAX_ELAPSED_DAYS} days after {plan.start_date}."
         )
     days = [plan.start_date + timedelta(days=offset) for offset in range(day_count)]
-    if not days:
-        return
-    statement = insert(HizbProgress).values(
-        group_id=membership.group_id,
-        user_id=membership.user_id,
-        plan_days=plan.plan_days,
-        status=DayStatus.MISSED,
-    )
-    await session.exec(
-        statement.on_conflict_do_nothing(),
-        params=[{"date": day, "day_index": get_day_index(plan, day)} for day in days],
-    )
+    parameters = {
+        "group_id": membership.group_id,
+        "user_id": membership.user_id,
+        "plan_days": plan.plan_days,
+        "dates": days,
+        "day_indexes": [get_day_index(plan, day) for day in days],
+    }
+    await (await session.connection()).execute(INSERT_MISSED_DAYS, parameters)
 
 
 async def change_plan(
