@@ -34,6 +34,13 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-imports': [
+        'error',
+        ...['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+          name,
+          message: 'Import from a subpath: Metro bundles everything that the root exports.',
+        })),
+      ],
       'import/no-restricted-paths': [
         'error',
         {

@@ -1,4 +1,8 @@
-import { addDays, differenceInCalendarDays, formatISO, parseISO, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 
 // A calendar date is a "YYYY-MM-DD" string. It has no time zone, so a stored date means the same
 // day after a DST change or a flight, and two dates compare correctly as strings.
