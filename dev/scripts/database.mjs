@@ -46,7 +46,7 @@ export function describeDatabaseFailure(errorOutputs) {
 }
 
 /** Creates and migrates the first of `databaseUrls` that accepts a connection, and returns it. */
-function prepareDatabase(databaseUrls) {
+export function prepareDatabase(databaseUrls) {
   const errorOutputs = [];
   for (const databaseUrl of databaseUrls) {
     const { isSuccessful, errorOutput } = manageDatabase('create', databaseUrl);

@@ -36,19 +36,15 @@ export async function waitForUrl(url, isRunning) {
   return false;
 }
 
-/**
- * Starts the real server on a free loopback port and prints only its warnings and errors.
- * `variables` override its settings.
- */
-export async function startServer({ variables, ...settings }) {
-  const port = await findFreePort();
+/** Starts Uvicorn on loopback and waits for `readyPath`. Unless `isSilent`, it prints warnings. */
+export async function startUvicorn({ appArguments, port, variables, readyPath, isSilent }) {
   const apiUrl = `http://${LOOPBACK_ADDRESS}:${port}`;
   const serverProcess = spawn(
     PYTHON_PATH,
     [
       '-m',
       'uvicorn',
-      'halka.main:app',
+      ...appArguments,
       `--port=${port}`,
       '--log-level=warning',
       '--no-access-log',
@@ -58,16 +54,12 @@ export async function startServer({ variables, ...settings }) {
     ],
     {
       cwd: SERVER_DIRECTORY,
-      env: {
-        ...process.env,
-        ...createServerVariables({ publicUrl: apiUrl, ...settings }),
-        ...variables,
-      },
+      env: { ...process.env, ...variables },
       stdio: ['ignore', 'ignore', 'pipe'],
     },
   );
   createInterface(serverProcess.stderr).on('line', (line) => {
-    if (!INFO_LOG_PATTERN.test(line)) process.stderr.write(`${line}\n`);
+    if (!isSilent && !INFO_LOG_PATTERN.test(line)) process.stderr.write(`${line}\n`);
   });
   const exited = once(serverProcess, 'exit');
   const stop = async () => {
@@ -75,9 +67,22 @@ export async function startServer({ variables, ...settings }) {
     await exited;
   };
 
-  if (!(await waitForUrl(`${apiUrl}/health`, () => serverProcess.exitCode === null))) {
+  if (!(await waitForUrl(apiUrl + readyPath, () => serverProcess.exitCode === null))) {
     await stop();
-    throw new Error(`The server did not answer at ${apiUrl}/health.`);
+    throw new Error(`The server did not answer at ${apiUrl}${readyPath}.`);
   }
   return { apiUrl, pid: serverProcess.pid, stop };
+}
+
+/** Starts the real server on `port`, or on a free one. `variables` override its settings. */
+export async function startServer({ port: requestedPort, variables, isSilent, ...settings }) {
+  const port = requestedPort ?? (await findFreePort());
+  const publicUrl = `http://${LOOPBACK_ADDRESS}:${port}`;
+  return startUvicorn({
+    appArguments: ['halka.main:app'],
+    port,
+    variables: { ...createServerVariables({ publicUrl, ...settings }), ...variables },
+    readyPath: '/health',
+    isSilent,
+  });
 }

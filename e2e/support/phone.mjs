@@ -70,6 +70,7 @@ function createControls(page, proxy) {
 /** Opens the app in an isolated browser context. docs/development.md lists the options. */
 export async function openPhone({
   user,
+  apiUrl = process.env.E2E_API_URL,
   language = 'en',
   colorScheme = 'light',
   width = 390,
@@ -99,7 +100,7 @@ export async function openPhone({
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
-  const proxy = await startApiProxy(process.env.E2E_API_URL);
+  const proxy = await startApiProxy(apiUrl);
   const page = await context.newPage();
 
   const phone = {
