@@ -52,6 +52,16 @@ test("releases a claim through the toast's Undo", async () => {
   await waitForPart(member, group, 5, { state: 'open', version: 3 });
 });
 
+test("removes a claim's Undo when the Reader opens", async () => {
+  const { member, group } = await createFamily();
+  await openBoard(member, group);
+  await pressLabel('Juz 5, open');
+
+  await pressLabel('Read juz 5');
+
+  expect(screen.queryByText('You took juz 5')).not.toBeOnTheScreen();
+});
+
 test('rolls a claim back when another member took the part first', async () => {
   const { admin, member, group } = await createFamily();
   await openBoard(member, group, { services: { createSocket: () => createFakeSocket() } });

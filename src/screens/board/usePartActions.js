@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClaimPartsMutation } from '../../hooks/groups/useClaimPartsMutation';
@@ -8,7 +8,7 @@ import { usePartMarks } from '../../hooks/groups/usePartMarks';
 import { useReleasePartMutation } from '../../hooks/groups/useReleasePartMutation';
 import { describeParts } from '../../i18n/describeParts';
 import { showErrorToast } from '../../i18n/showErrorToast';
-import { showToast } from '../../store/useToastStore';
+import { hideToast, showToast } from '../../store/useToastStore';
 import { getPartsReading } from '../../utils/roundProgress';
 
 const listPartIndexes = (parts) => parts.map((part) => part.index);
@@ -20,6 +20,9 @@ export function usePartActions({ id: groupId, book }) {
   const { mutateAsync: sendClaim } = useClaimPartsMutation();
   const { mutateAsync: sendRelease } = useReleasePartMutation();
   const { markPartsRead, undoPartsRead } = usePartMarks();
+
+  // In the Reader, a claim's Undo would cover the text and lie beside the page controls.
+  useFocusEffect(useCallback(() => hideToast, []));
 
   return useMemo(() => {
     const describe = (parts) => describeParts(t, book, listPartIndexes(parts));
