@@ -81,6 +81,19 @@ export function createHizbSchedule(progress, today) {
   };
 }
 
+/**
+ * Whether `progress` agrees with `readDates` of a board. Those are only the recent ones, so a date
+ * that they lack counts as undone from the current cycle on.
+ */
+export function hasSameReadDates(progress, readDates, today) {
+  const { firstDate } = getCurrentCycle(progress, today);
+  const ownDates = progress.marks.filter(({ status }) => status === 'read').map(({ date }) => date);
+  return (
+    readDates.every((date) => ownDates.includes(date)) &&
+    ownDates.every((date) => date < firstDate || readDates.includes(date))
+  );
+}
+
 /** Returns the latest day that `member` has read in their current cycle, or 0. */
 export function getDayReached({ planDays, startDate, readDates }, today) {
   const { firstDate } = getCurrentCycle({ planDays, startDate }, today);

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 
 import { planKeys } from '../../api/queryKeys';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { createHizbSchedule } from '../../utils/hizbSchedule';
+import { createHizbSchedule, hasSameReadDates } from '../../utils/hizbSchedule';
 import { useToday } from '../useToday';
 import { useHizbProgressQuery } from './useHizbProgressQuery';
 
@@ -23,10 +23,10 @@ export function useHizbSchedule(groupId, { hizbPlanDays, hizbStartDate, hizbRead
     const isCurrent =
       cached?.planDays === hizbPlanDays &&
       cached.startDate === hizbStartDate &&
-      (hizbReadDates ?? []).every((date) => cached.marks.some((mark) => mark.date === date));
+      (!hizbReadDates || hasSameReadDates(cached, hizbReadDates, today));
     if (isCurrent) return;
     queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-  }, [queryClient, groupId, hizbPlanDays, hizbStartDate, hizbReadDates]);
+  }, [queryClient, groupId, hizbPlanDays, hizbStartDate, hizbReadDates, today]);
 
   const schedule = useMemo(
     () => progress && createHizbSchedule(progress, today),

@@ -6,7 +6,7 @@ import {
   listHizbProgress,
   markHizbDays,
 } from '../../../dev/scripts/planApiClient.mjs';
-import { createUser, joinGroup } from '../../testing/api';
+import { callApi, createUser, joinGroup } from '../../testing/api';
 import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderApp';
 
@@ -99,6 +99,18 @@ test("a mark made on the user's other phone shows at once", async () => {
   await markHizbDays(user, group, 7, [getDateFromToday(0)]);
 
   expect(await screen.findByText('Read ahead')).toBeOnTheScreen();
+});
+
+test("an undo made on the user's other phone shows at once", async () => {
+  const { user, group } = await openBoard();
+  const today = getDateFromToday(0);
+  await markHizbDays(user, group, 7, [today]);
+  await screen.findByText('Read ahead');
+
+  const undo = { planDays: 7, readAt: null };
+  await callApi(user, 'PUT', `/api/groups/${group.id}/hizb-marks/${today}`, undo);
+
+  await waitFor(() => expect(screen.queryByText('Read ahead')).toBeNull());
 });
 
 test('a plan two years old lists its three latest missed days', async () => {
