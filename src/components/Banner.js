@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, sizes, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -13,13 +14,17 @@ export function Banner({
   icon = 'information-circle-outline',
   tone = 'gold',
   action,
+  role,
+  style,
   ...viewProps
 }) {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
+  useAnnouncement(role === 'alert' && [title, message].filter(Boolean).join('. '));
   return (
     <View
-      style={[styles.banner, { backgroundColor: colors[fill] }]}
+      style={[styles.banner, { backgroundColor: colors[fill] }, style]}
+      role={role}
       accessible={!action}
       {...viewProps}
     >

@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, sizes, spacing } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -40,13 +41,12 @@ export function Screen({
           <ScreenHeader title={title} subtitle={subtitle} actions={headerActions} onBack={onBack} />
         )}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             contentContainerStyle={[screenContentStyle, contentStyle]}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.body, contentStyle]}>{children}</View>
         )}

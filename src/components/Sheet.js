@@ -1,49 +1,52 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, opacity, radius, sizes, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetToast } from './ToastHost';
 
-function Backdrop(backdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={opacity.scrim}
-      accessible={false}
-    />
-  );
-}
-
-/**
- * A bottom sheet as tall as its content, up to `maxHeightRatio` of the window.
- * It is a native modal, so show one at a time: iOS cannot present two siblings together.
- */
-export function Sheet({
-  isVisible,
-  onClose,
-  title,
-  subtitle,
-  leading,
-  maxHeightRatio = 0.9,
-  children,
-}) {
+function SheetModal({ onClose, title, subtitle, leading, maxHeightRatio = 0.9, children }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  if (!isVisible) return null;
+  const { height: windowHeight } = useWindowDimensions();
+  const [heightAboveKeyboard, setHeightAboveKeyboard] = useState(windowHeight);
+  // The library does not limit the sheet to its container, and ignores a move to position 0.
+  const maxHeight = Math.min(
+    windowHeight * maxHeightRatio,
+    heightAboveKeyboard - insets.top - spacing.sm,
+  );
+
+  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // A link or a reminder can open another screen. On iOS the modal would stay above that screen.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <GestureHandlerRootView style={styles.fill}>
+        <GestureHandlerRootView
+          testID="sheet-container"
+          onLayout={(event) => setHeightAboveKeyboard(event.nativeEvent.layout.height)}
+          onAccessibilityEscape={onClose}
+          style={styles.fill}
+        >
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
@@ -52,12 +55,12 @@ export function Sheet({
             enableContentPanningGesture={false}
             onClose={onClose}
             topInset={insets.top}
-            maxDynamicContentSize={height * maxHeightRatio}
-            backdropComponent={Backdrop}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
+            maxDynamicContentSize={maxHeight}
+            backdropComponent={SheetBackdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <FormScrollView component={BottomSheetScrollView}>
               <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                 <View style={styles.header}>
                   {leading}
@@ -81,7 +84,7 @@ export function Sheet({
                 </View>
                 {children}
               </View>
-            </BottomSheetScrollView>
+            </FormScrollView>
           </BottomSheet>
           <SheetToast />
         </GestureHandlerRootView>
@@ -90,10 +93,16 @@ export function Sheet({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+/**
+ * A bottom sheet as tall as its content, up to `maxHeightRatio` of the window.
+ * It is a native modal, so show one at a time: iOS cannot present two siblings together.
+ */
+export function Sheet({ isVisible, ...modalProps }) {
+  return isVisible ? <SheetModal {...modalProps} /> : null;
+}
+
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  background: { backgroundColor: colors.card, borderRadius: radius.sheet },
-  handle: { backgroundColor: colors.border, width: sizes.iconTile },
   content: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
@@ -103,4 +112,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   close: { alignSelf: 'flex-start', marginRight: -spacing.sm },
-}));
+});

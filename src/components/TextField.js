@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, radius, sizes, spacing, typography, useTheme } from '../theme';
 import { AppText } from './AppText';
+import { useFieldRef } from './FormScrollView';
 import { Icon } from './Icon';
 import { SectionLabel } from './Section';
 
@@ -21,8 +23,10 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useFieldRef(isFocused);
+  useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
         <SectionLabel role={undefined} aria-label={undefined} aria-hidden>
           {label}
