@@ -25,7 +25,8 @@ jest.mock('expo-network', () => ({
 }));
 
 jest.mock('expo-linking', () => ({
-  getInitialURL: jest.fn(async () => null),
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 

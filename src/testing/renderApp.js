@@ -31,7 +31,7 @@ async function resetDevice({ initialUrl, ...storageOptions }) {
     createStorageEntries(storageOptions).map(({ name, value }) => [name, value]),
   );
   Network.getNetworkStateAsync.mockResolvedValue({ isConnected: true });
-  Linking.getInitialURL.mockResolvedValue(initialUrl);
+  Linking.getLinkingURL.mockReturnValue(initialUrl);
 }
 
 /**
