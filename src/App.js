@@ -38,7 +38,7 @@ export function App({ services, navigationRef }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <ThemeProvider>
+        <ThemeProvider appearance={services.appearance}>
           <ErrorBoundary>
             <RuntimeProvider services={services}>
               <HideSplashEffect />

@@ -6,5 +6,6 @@ export function createFakeSharing() {
     shareText: async (text) => void calls.push({ type: 'text', text }),
     shareFile: async (file) => void calls.push({ type: 'file', ...file }),
     shareView: async (_viewRef, fileName) => void calls.push({ type: 'view', fileName }),
+    deleteSharedFiles: () => void calls.splice(0),
   };
 }

@@ -15,6 +15,8 @@ export function createPreviewServices({ apiUrl, permissions = {} }) {
     notifier: createFakeNotifier({ permissionState: permissions.notifications }),
     voice: createPreviewVoice(),
     sharing: createFakeSharing(),
+    // A browser has no native views to restyle.
+    appearance: { applyThemeMode() {} },
     camera: createFakeCamera({ permission: permissions.camera }),
     DatePicker,
     TimePicker,

@@ -18,6 +18,7 @@ function createDeviceRuntime(services) {
     getLanguage: () => usePreferenceStore.getState().language,
     async clearDeviceData() {
       await Promise.all(BOOKS.map((book) => services.notifier.cancelReminder(book)));
+      services.sharing.deleteSharedFiles();
       await clearPersistedStores();
     },
   });

@@ -1,8 +1,9 @@
+import { appearance } from './appearance';
 import { camera } from './camera';
 import { createNotifier } from './notifier';
 import { DatePicker, TimePicker } from './pickers';
 import { secureStorage } from './secureStorage';
-import { sharing } from './sharing';
+import { createSharing } from './sharing';
 import { createSocket } from './socket';
 import { createVoice } from './voice';
 
@@ -14,7 +15,8 @@ export function createServices() {
     createSocket,
     notifier: createNotifier(),
     voice: createVoice(),
-    sharing,
+    sharing: createSharing(),
+    appearance,
     camera,
     DatePicker,
     TimePicker,
