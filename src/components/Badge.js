@@ -11,7 +11,12 @@ export function Badge({ label, icon, tone = 'primary' }) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} color={content} size={sizes.iconSmall} />}
-      <AppText variant="captionStrong" color={content} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText
+        variant="captionStrong"
+        color={content}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -27,4 +32,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs / 2,
     borderRadius: radius.pill,
   },
+  label: { flexShrink: 1 },
 });

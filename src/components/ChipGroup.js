@@ -16,7 +16,7 @@ function Chip({ label, isSelected, onPress }) {
       style={[styles.chip, isSelected && styles.selected]}
     >
       {isSelected && <Icon name="checkmark" color="primary" size={sizes.iconSmall} />}
-      <AppText variant="row" color={isSelected ? 'primary' : 'text'}>
+      <AppText variant="row" color={isSelected ? 'primary' : 'text'} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -57,5 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

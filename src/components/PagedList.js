@@ -12,7 +12,12 @@ function NextPageStatus({ query }) {
   const { colors } = useTheme();
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator aria-label={t('loading')} color={colors.primary} style={styles.spinner} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('loading')}
+        color={colors.primary}
+        style={styles.spinner}
+      />
     );
   }
   if (!query.isFetchNextPageError) return null;

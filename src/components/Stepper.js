@@ -19,7 +19,12 @@ export function Stepper({ value, label, minimum, maximum, onChange }) {
         onPress={() => onChange(value - 1)}
         style={styles.button}
       />
-      <AppText variant="figure" align="center" aria-live="polite" style={styles.label}>
+      <AppText
+        variant="figure"
+        align="center"
+        accessibilityLiveRegion="polite"
+        style={styles.label}
+      >
         {label}
       </AppText>
       <IconButton

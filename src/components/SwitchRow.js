@@ -13,8 +13,9 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }) 
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           trackColor={{ false: colors.textMuted, true: colors.primary }}
+          ios_backgroundColor={colors.textMuted}
           thumbColor={colors.onFeature}
           activeThumbColor={colors.onFeature}
         />

@@ -4,7 +4,7 @@ import { usePreferenceStore } from '../store/usePreferenceStore';
 import { Banner } from './Banner';
 
 /** A screen's first-visit tip. It stays until the user dismisses `tipId` or turns tips off. */
-export function TipCard({ tipId, message }) {
+export function TipCard({ tipId, message, style }) {
   const { t } = useTranslation();
   const isVisible = usePreferenceStore(
     (state) => state.areTipsEnabled && !state.dismissedTipIds.includes(tipId),
@@ -15,6 +15,7 @@ export function TipCard({ tipId, message }) {
     <Banner
       icon="bulb-outline"
       message={message}
+      style={style}
       action={{ label: t('gotIt'), onPress: () => dismissTip(tipId) }}
     />
   );

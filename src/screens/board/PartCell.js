@@ -60,7 +60,8 @@ export const PartCell = memo(function PartCell({ book, part, isOwn, ownerName, o
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  slot: { width: '20%', padding: spacing.xs - 1 },
+  // Below a fifth, because Yoga wraps a row whose rounded float widths exceed it.
+  slot: { width: '19.99%', padding: spacing.xs - 1 },
   cell: {
     flexGrow: 1,
     minHeight: sizes.button + spacing.sm,
@@ -68,6 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.card,
     borderWidth: 1,
+    // Android keeps the dashes of an open cell when borderStyle is only removed.
+    borderStyle: 'solid',
   },
   open: { borderStyle: 'dashed', borderColor: colors.gold, backgroundColor: colors.card },
   own: { borderWidth: 2, borderColor: colors.gold, backgroundColor: colors.goldTint },

@@ -5,7 +5,8 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { COMPACT_FONT_SCALE, createThemedStyles, radius, sizes, spacing } from '../../theme';
 
-const COLUMN_COUNT = 5;
+// Below a fifth, because Yoga wraps a row whose rounded float widths exceed it.
+const COLUMN_WIDTH = '19.99%';
 
 /**
  * Five columns of radio buttons or checkboxes, by `cellRole`. A cell is
@@ -47,7 +48,7 @@ export function NumberGrid({ cells, cellRole, onPress }) {
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  column: { width: `${100 / COLUMN_COUNT}%`, padding: spacing.xs },
+  column: { width: COLUMN_WIDTH, padding: spacing.xs },
   cell: {
     minHeight: sizes.button,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TipCard } from '../../components/TipCard';
 import { loadPage } from '../../data/pages';
@@ -57,11 +57,7 @@ export function ReaderScreen({ route: { params } }) {
       highlightedVerseKey={highlightedVerseKey}
       onVersePress={toggleHighlight}
       headerActions={<LiveHostButton pageId={pageId} />}
-      notice={
-        <View style={styles.notice}>
-          <TipCard tipId="reader" message={t('tip')} />
-        </View>
-      }
+      notice={<TipCard tipId="reader" message={t('tip')} style={styles.tip} />}
       footer={
         <>
           <LiveHostBar pageId={pageId} verseKey={highlightedVerseKey} />
@@ -73,6 +69,5 @@ export function ReaderScreen({ route: { params } }) {
 }
 
 const styles = StyleSheet.create({
-  // A top margin would remain as a gap once the tip is dismissed.
-  notice: { paddingHorizontal: spacing.lg, transform: [{ translateY: spacing.sm }], zIndex: 1 },
+  tip: { marginTop: spacing.sm, marginHorizontal: spacing.lg },
 });

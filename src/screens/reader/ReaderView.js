@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -99,7 +99,9 @@ export function ReaderView({
           style={[styles.progress, { width: `${(100 * (pageIndex + 1)) / pageIds.length}%` }]}
         />
       </View>
-      {notice}
+      <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+        {notice}
+      </ScrollView>
       <ReaderPager
         pageIds={pageIds}
         pageIndex={pageIndex}
@@ -141,6 +143,8 @@ export function ReaderView({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // At a large font size a tip would leave no height for the page.
+  notice: { flexGrow: 0, maxHeight: '50%' },
   progressTrack: { flexDirection: 'row-reverse', backgroundColor: colors.border },
   progress: { height: spacing.xs / 2, backgroundColor: colors.primary },
 }));
