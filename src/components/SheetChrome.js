@@ -13,7 +13,6 @@ export function SheetBackdrop(backdropProps) {
       disappearsOnIndex={-1}
       opacity={opacity.scrim}
       accessible={false}
-      accessibilityRole={null}
       accessibilityLabel={null}
     />
   );
