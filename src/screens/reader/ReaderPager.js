@@ -40,7 +40,10 @@ function PageList({ pageIds, pageIndex, onPageIndexChange, width, height, pagePr
   }, [pageIndex, width]);
 
   function handleScroll(event) {
-    const index = Math.round(event.nativeEvent.contentOffset.x / width);
+    const { contentOffset, layoutMeasurement } = event.nativeEvent;
+    // A list on a hidden screen has no width and reports offset 0, which is not a swipe.
+    if (layoutMeasurement.width === 0) return;
+    const index = Math.round(contentOffset.x / width);
     if (index === shownIndexRef.current) {
       isJumpingRef.current = false;
     } else if (!isJumpingRef.current && pageIds[index] !== undefined) {

@@ -94,3 +94,18 @@ test('keeps the screen awake', async () => {
 
   expect(useKeepAwake).toHaveBeenCalled();
 });
+
+test('keeps its page when the hidden list reports offset 0', async () => {
+  await renderReader(readJuz(7));
+  scrollToPage(2);
+
+  fireEvent.scroll(screen.getByTestId('reader-pager'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 0 },
+      contentSize: { width: 0, height: 0 },
+      layoutMeasurement: { width: 0, height: 0 },
+    },
+  });
+
+  expect(screen.getByText('Juz 7 · page 3 of 21')).toBeOnTheScreen();
+});
