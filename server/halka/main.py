@@ -50,3 +50,6 @@ configure_logging()
 app = create_app()
 # A full collection pauses every socket, and most objects that it would scan are imported modules.
 gc.freeze()
+# One event for 500 sockets holds thousands of short-lived objects. With the default threshold of
+# 700 they get promoted, which triggers a full collection every few seconds that frees nothing.
+gc.set_threshold(20_000, 5, 5)
