@@ -90,6 +90,17 @@ test('opens the preview from a link while the app runs', async () => {
   expect(await findPreview()).toBeOnTheScreen();
 });
 
+test('joins from a link that opened above an edited form', async () => {
+  const { app, group } = await openJoin({ route: ['CreateGroup'] });
+  await typeInto('Group name', 'Draft');
+  await app.openLink(group.inviteUrl);
+  await findPreview();
+
+  await pressLabel('Join group');
+
+  await waitFor(() => expect(app.getRoute().name).toBe('Board'));
+});
+
 describe('scanner', () => {
   async function scanText(app, text) {
     await pressLabel('Scan QR code');

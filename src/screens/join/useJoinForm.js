@@ -18,11 +18,13 @@ export function useJoinForm({ group, inviteCode }) {
   const { mutate: setDisplayName } = useSetDisplayNameMutation();
   const { mutate: joinGroup, isPending, error, reset } = useJoinGroupMutation();
 
+  /** Screens below Join and Discover stay, because one of them may refuse to be removed. */
   function openBoard() {
-    navigation.reset({
-      index: 1,
-      routes: [navigation.getState().routes[0], { name: 'Board', params: { groupId: group.id } }],
-    });
+    const routes = [
+      ...navigation.getState().routes.filter(({ name }) => !['Join', 'Discover'].includes(name)),
+      { name: 'Board', params: { groupId: group.id } },
+    ];
+    navigation.reset({ index: routes.length - 1, routes });
   }
 
   const submit = handleSubmit(({ displayName }) => {
