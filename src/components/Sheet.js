@@ -13,12 +13,12 @@ import {
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../theme';
-import { AppText } from './AppText';
+import { MAX_FONT_SCALE, sizes, spacing } from '../theme';
+import { AppText, FontScaleLimitContext } from './AppText';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
-import { SheetToast } from './ToastHost';
+import { TopToast } from './ToastHost';
 
 function SheetModal({ onClose, title, subtitle, leading, maxHeightRatio = 0.9, children }) {
   const { t } = useTranslation();
@@ -86,7 +86,7 @@ function SheetModal({ onClose, title, subtitle, leading, maxHeightRatio = 0.9, c
               </View>
             </FormScrollView>
           </BottomSheet>
-          <SheetToast />
+          <TopToast />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>
@@ -98,7 +98,12 @@ function SheetModal({ onClose, title, subtitle, leading, maxHeightRatio = 0.9, c
  * It is a native modal, so show one at a time: iOS cannot present two siblings together.
  */
 export function Sheet({ isVisible, ...modalProps }) {
-  return isVisible ? <SheetModal {...modalProps} /> : null;
+  // A sheet scrolls, so it lifts the font scale limit of a footer that opened it.
+  return isVisible ? (
+    <FontScaleLimitContext value={MAX_FONT_SCALE}>
+      <SheetModal {...modalProps} />
+    </FontScaleLimitContext>
+  ) : null;
 }
 
 const styles = StyleSheet.create({

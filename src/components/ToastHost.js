@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore } from '../store/useToastStore';
@@ -49,11 +49,12 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  if (Keyboard.isVisible()) return <TopToast />;
   return <Toast style={{ bottom: insets.bottom + footerHeight + spacing.sm }} />;
 }
 
-/** A sheet's modal hides ToastHost, so the toast is drawn again, clear of the sheet's controls. */
-export function SheetToast() {
+/** The toast clear of a keyboard or a sheet. A sheet's modal hides ToastHost, so it draws this. */
+export function TopToast() {
   const insets = useSafeAreaInsets();
   return <Toast style={{ top: insets.top + spacing.sm }} />;
 }
