@@ -66,8 +66,7 @@ test('acceptance check 12: every screen and tip is in Dutch with the dark palett
 
   for (const [name, params] of routes) {
     await phone.navigate(name, params);
-    const hasTip = !['Privacy', 'GroupRules'].includes(name);
-    if (hasTip) await phone.getText(createTranslator('nl')('gotIt')).waitFor();
+    await phone.getText(createTranslator('nl')('gotIt')).waitFor();
     const { lines, backgrounds } = await phone.page.evaluate(readVisibleContent);
 
     assert.ok(

@@ -41,6 +41,7 @@ export function HomeScreen({ navigation }) {
               message={t('home.emptyMessage')}
             />
           )}
+          <TipCard tipId="home.empty" message={t('home.emptyTip')} />
           <ActionRows />
         </>
       ) : (

@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { TipCard } from '../../components/TipCard';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useServices } from '../../runtime/RuntimeContext';
 import { createThemedStyles, radius } from '../../theme';
@@ -68,6 +69,7 @@ export function ScannerScreen({ navigation }) {
         </EmptyState>
       ) : (
         <>
+          <TipCard tipId="scanner" message={t('scanner.tip')} />
           <View style={styles.viewfinder}>
             {isGranted && <camera.QrScanner onScan={handleScan} style={StyleSheet.absoluteFill} />}
             <View style={styles.frame} />

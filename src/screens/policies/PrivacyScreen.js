@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { TipCard } from '../../components/TipCard';
 import { getPolicy } from '../../i18n/getPolicy';
 import { showErrorToast } from '../../i18n/showErrorToast';
 import { useServices } from '../../runtime/RuntimeContext';
@@ -20,6 +21,7 @@ export function PrivacyScreen() {
 
   return (
     <Screen title={policy.title}>
+      <TipCard tipId="privacy" message={t('policies.privacyTip')} />
       <PolicyContent policy={policy} icon="shield-checkmark-outline" />
       <RowGroup>
         <ListRow
