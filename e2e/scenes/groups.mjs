@@ -1,3 +1,4 @@
+import { createPlan, getDateFromToday } from '../../dev/scripts/planApiClient.mjs';
 import {
   claimParts,
   createGroup,
@@ -72,6 +73,12 @@ export const scenes = [
       const { user } = await createHatim();
       const { group, members } = await createCevsen(user, { mode: 'equal', expectedMembers: 8 });
       await markPartsRead(members[0], group, listIndexes(14, 26));
+      await createPlan(user, {
+        book: 'quran',
+        days: 30,
+        startDate: getDateFromToday(-11),
+        readDays: listIndexes(1, 10),
+      });
       await (await openPhone({ user })).getText(group.name).waitFor();
     },
   },

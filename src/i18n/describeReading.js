@@ -95,7 +95,8 @@ function getHizbPageDetail(t, portion, pageNumber) {
 
 function getMadaniPageDetail(t, madaniPage) {
   const { first, last } = getPageRange(madaniPage);
-  return joinUniqueNames(listIndexes(first.sura, last.sura).map((sura) => getSuraName(t, sura)));
+  const names = [first.sura, last.sura].map((sura) => getSuraName(t, sura));
+  return last.sura - first.sura > 1 ? names.join(' – ') : joinUniqueNames(names);
 }
 
 /** Returns e.g. `{ title: 'Juz 7 · page 3 of 21', detail: "Al-Ma'idah" }`; null if invalid. */

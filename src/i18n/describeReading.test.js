@@ -40,7 +40,7 @@ describe('describeReading', () => {
 describe('describePage', () => {
   test.each([
     ['quran:juz7:p3', 'Juz 7 · page 3 of 21', "Al-Ma'idah"],
-    ['quran:juz30:p23', 'Juz 30 · page 23 of 23', 'Al-Ikhlas, Al-Falaq, An-Nas'],
+    ['quran:juz30:p23', 'Juz 30 · page 23 of 23', 'Al-Ikhlas – An-Nas'],
     ['cevsen:bab12', 'Bab 12', 'Cevşen'],
     ['hizb:portion5:p2', 'Portion 5 · page 2 of 20', 'Cevşen · Bab 22'],
     ['hizb:portion19:p1', 'Portion 19', 'Sekîne'],

@@ -118,7 +118,7 @@ export function PartSheet({ part, isOwn, isAdmin, ownerName, actions, onClose })
     <Sheet
       isVisible
       title={title}
-      subtitle={detail}
+      subtitle={detail.replace(' · ', '\n')}
       leading={<StarBadge label={part.index} />}
       onClose={onClose}
     >
