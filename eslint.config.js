@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js', 'src/**/testing/**'];
+const TEST_FILES = ['**/*.test.js', 'dev/testing/**'];
 
 /** Forbids the directories in `targets` to import from those in `sources`. */
 function forbidImports(targets, sources) {
@@ -45,7 +45,7 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            { target: ['./src', './index.js'], from: ['./dev', './src/testing'] },
+            { target: ['./src', './index.js'], from: ['./dev'] },
             forbidImports(['components', 'hooks'], ['screens', 'navigation', 'services']),
             forbidImports(['screens'], ['api', 'sync', 'services']),
             forbidImports(['api', 'sync', 'store', 'data'], ['screens', 'components', 'hooks']),

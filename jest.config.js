@@ -8,13 +8,13 @@ const createProject = (platform) => ({
   transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    '<rootDir>/src/testing/mockNativeModules.js',
+    '<rootDir>/dev/testing/mockNativeModules.js',
   ],
 });
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  globalSetup: '<rootDir>/src/testing/startTestServer.mjs',
-  globalTeardown: '<rootDir>/src/testing/stopTestServer.mjs',
+  globalSetup: '<rootDir>/dev/testing/startTestServer.mjs',
+  globalTeardown: '<rootDir>/dev/testing/stopTestServer.mjs',
   testTimeout: 60000,
 };

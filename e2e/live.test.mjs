@@ -8,7 +8,7 @@ import { loadAppModule } from '../benchmarks/loadAppModule.mjs';
 import { callApi, createUser, openPhone, sendRequest, waitUntil } from './support/index.mjs';
 import { openHostPhone, openListenerPhone } from './support/liveSessions.mjs';
 
-const { generateTone, measureFrequency } = loadAppModule('src/testing/tones');
+const { generateTone, measureFrequency } = loadAppModule('dev/testing/tones');
 const { encodeWav } = loadAppModule('src/voice/wav');
 
 const TONE_FREQUENCY = 440;

@@ -1,5 +1,5 @@
 import '../i18n';
-import '../testing/configureRendering';
+import '../../dev/testing/configureRendering';
 
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';

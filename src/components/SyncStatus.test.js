@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createUser } from '../testing/api';
-import { renderApp } from '../testing/renderApp';
+import { createUser } from '../../dev/testing/api';
+import { renderApp } from '../../dev/testing/renderApp';
 
 const MERGED_REPORT = /^Cuma, Babs 35–36: your read mark was not counted/;
 

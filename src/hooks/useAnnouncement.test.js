@@ -1,5 +1,5 @@
 import '../i18n';
-import '../testing/configureRendering';
+import '../../dev/testing/configureRendering';
 
 import { render } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';

@@ -1,8 +1,8 @@
-/** @jest-environment ./src/testing/timeZoneEnvironment.js */
+/** @jest-environment ./dev/testing/timeZoneEnvironment.js */
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { buildHizbProgress, buildPlan } from '../testing/planFixtures';
+import { buildHizbProgress, buildPlan } from '../../dev/testing/planFixtures';
 import { createHizbSchedule } from '../utils/hizbSchedule';
 import { createSoloSchedule } from '../utils/planSchedule';
 import { useToday } from './useToday';

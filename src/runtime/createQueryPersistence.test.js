@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '../testing/createMemoryStorage';
+import { createMemoryStorage } from '../../dev/testing/createMemoryStorage';
 import { createQueryClient } from './createQueryClient';
 import { createQueryPersistence } from './createQueryPersistence';
 

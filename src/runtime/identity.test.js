@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { createSocket } from '../services/socket';
-import { callApi, claimParts, createGroup, createUser, getBoard } from '../testing/api';
-import { FAULTS, startPhone } from '../testing/testPhone';
+import { callApi, claimParts, createGroup, createUser, getBoard } from '../../dev/testing/api';
+import { FAULTS, startPhone } from '../../dev/testing/testPhone';
 
 const waitUntil = (assertion) => waitFor(assertion, { timeout: 15000 });
 const countRegistrations = (phone) =>

@@ -2,13 +2,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { CAPTURE_TIMEOUT_MS } from '../voice/createVoiceService';
 import { decodeMuLaw, encodeMuLaw } from '../voice/muLaw';
-import { fakeExpoAudio } from '../testing/fakeExpoAudio';
-import { generateTone, measureFrequency } from '../testing/tones';
+import { fakeExpoAudio } from '../../dev/testing/fakeExpoAudio';
+import { generateTone, measureFrequency } from '../../dev/testing/tones';
 import { createVoice } from './voice';
 
 jest.mock('expo-audio/build/AudioModule', () => ({
   __esModule: true,
-  default: require('../testing/fakeExpoAudio').fakeExpoAudio,
+  default: require('../../dev/testing/fakeExpoAudio').fakeExpoAudio,
 }));
 
 let voice;

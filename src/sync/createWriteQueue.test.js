@@ -1,5 +1,5 @@
 import { ApiError } from '../api/ApiError';
-import { createMemoryStorage } from '../testing/createMemoryStorage';
+import { createMemoryStorage } from '../../dev/testing/createMemoryStorage';
 import { createWriteQueue } from './createWriteQueue';
 
 const queues = [];

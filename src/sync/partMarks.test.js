@@ -11,8 +11,8 @@ import {
   markPartsRead,
   releaseParts,
   startNextRound,
-} from '../testing/api';
-import { FAULTS, startPhone } from '../testing/testPhone';
+} from '../../dev/testing/api';
+import { FAULTS, startPhone } from '../../dev/testing/testPhone';
 
 let admin, user, group, phone;
 

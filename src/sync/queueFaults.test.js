@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { createPlan, listReadDays } from '../../dev/scripts/planApiClient.mjs';
-import { claimParts, createGroup, createUser, getBoard } from '../testing/api';
-import { FAULTS, startPhone } from '../testing/testPhone';
+import { claimParts, createGroup, createUser, getBoard } from '../../dev/testing/api';
+import { FAULTS, startPhone } from '../../dev/testing/testPhone';
 import { buildMarkWrite } from './planWrites';
 
 // Each phone toggles its own parts and plan days, so the last intent is known. Both mark the

@@ -1,4 +1,4 @@
-import { buildHizbProgress } from '../testing/planFixtures';
+import { buildHizbProgress } from '../../dev/testing/planFixtures';
 import { createHizbSchedule, getDayReached, getGroupPercentage } from './hizbSchedule';
 
 const startDate = '2027-01-10';

@@ -1,4 +1,4 @@
-import { buildPlan } from '../testing/planFixtures';
+import { buildPlan } from '../../dev/testing/planFixtures';
 import { createSoloSchedule, selectDayToRead } from './planSchedule';
 
 const createSchedule = (today, readDays) =>

@@ -1,4 +1,4 @@
-import { buildHizbProgress, buildPlan, READ_AT } from '../testing/planFixtures';
+import { buildHizbProgress, buildPlan, READ_AT } from '../../dev/testing/planFixtures';
 import { createHizbSchedule } from './hizbSchedule';
 import { addPlan, applyHizbMark, applyHizbPlanChange, applySegmentMark } from './planUpdates';
 

@@ -1,4 +1,4 @@
-import { buildHizbProgress, buildPlan } from '../testing/planFixtures';
+import { buildHizbProgress, buildPlan } from '../../dev/testing/planFixtures';
 import { selectReminderRoute } from './reminderTarget';
 
 const today = '2027-01-11';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createResampler, downmixToMono } from './resampler';
-import { generateTone, measureFrequency } from '../testing/tones';
+import { generateTone, measureFrequency } from '../../dev/testing/tones';
 
 const INPUT_RATES = [8000, 16000, 22050, 44100, 48000];
 

@@ -11,9 +11,9 @@ import {
   joinGroup,
   markPartsRead,
   releaseParts,
-} from '../../testing/api';
-import { renderHookOnPhone } from '../../testing/renderHookOnPhone';
-import { sendRequest, startPhone } from '../../testing/testPhone';
+} from '../../../dev/testing/api';
+import { renderHookOnPhone } from '../../../dev/testing/renderHookOnPhone';
+import { sendRequest, startPhone } from '../../../dev/testing/testPhone';
 import { useBoardQuery } from './useBoardQuery';
 import { useClaimPartsMutation } from './useClaimPartsMutation';
 import { useGroupsQuery } from './useGroupsQuery';

@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 
-import { callApi, getBoard, listIndexes, markPartsRead } from '../../testing/api';
-import { createFamily } from '../../testing/groupFixtures';
-import { renderHookOnPhone } from '../../testing/renderHookOnPhone';
-import { FAULTS, sendRequest, startPhone } from '../../testing/testPhone';
+import { callApi, getBoard, listIndexes, markPartsRead } from '../../../dev/testing/api';
+import { createFamily } from '../../../dev/testing/groupFixtures';
+import { renderHookOnPhone } from '../../../dev/testing/renderHookOnPhone';
+import { FAULTS, sendRequest, startPhone } from '../../../dev/testing/testPhone';
 import { useCreateGroupMutation } from './useCreateGroupMutation';
 import { useLeaveGroupMutation } from './useLeaveGroupMutation';
 import { useRedistributeRoundMutation } from './useRedistributeRoundMutation';

@@ -9,10 +9,10 @@ import {
   joinGroup,
   listIndexes,
   markPartsRead,
-} from '../../testing/api';
-import { createFamily } from '../../testing/groupFixtures';
-import { pressLabel, pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+} from '../../../dev/testing/api';
+import { createFamily } from '../../../dev/testing/groupFixtures';
+import { pressLabel, pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { describePartState } from './describePartState';
 
 jest.mock('./describePartState', () => ({

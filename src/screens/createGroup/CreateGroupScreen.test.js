@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { callApi, createUser } from '../../testing/api';
-import { pressButton, pressLabel, pressText, typeInto } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { callApi, createUser } from '../../../dev/testing/api';
+import { pressButton, pressLabel, pressText, typeInto } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openForm(name, options) {
   const user = await createUser('Ayşe');

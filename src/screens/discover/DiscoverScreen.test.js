@@ -2,10 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-import { claimParts, createGroup, createUser, joinGroup, listIndexes } from '../../testing/api';
-import { pressLabel, pressText, typeInto } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
-import { startUnreachableServer } from '../../testing/unreachableServer';
+import {
+  claimParts,
+  createGroup,
+  createUser,
+  joinGroup,
+  listIndexes,
+} from '../../../dev/testing/api';
+import { pressLabel, pressText, typeInto } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { startUnreachableServer } from '../../../dev/testing/unreachableServer';
 
 const PAGE_SIZE = 20;
 

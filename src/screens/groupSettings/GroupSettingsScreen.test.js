@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getBoard } from '../../testing/api';
-import { createFamily } from '../../testing/groupFixtures';
-import { pressLabel, pressText, typeInto } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { getBoard } from '../../../dev/testing/api';
+import { createFamily } from '../../../dev/testing/groupFixtures';
+import { pressLabel, pressText, typeInto } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openSettings(role = 'admin') {
   const family = await createFamily();

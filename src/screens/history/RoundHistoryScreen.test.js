@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { callApi, listIndexes, markPartsRead, startNextRound } from '../../testing/api';
-import { createFamily } from '../../testing/groupFixtures';
-import { pressLabel, pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { callApi, listIndexes, markPartsRead, startNextRound } from '../../../dev/testing/api';
+import { createFamily } from '../../../dev/testing/groupFixtures';
+import { pressLabel, pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function createCompletedFamily() {
   const family = await createFamily();

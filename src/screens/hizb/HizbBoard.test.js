@@ -6,9 +6,9 @@ import {
   listHizbProgress,
   markHizbDays,
 } from '../../../dev/scripts/planApiClient.mjs';
-import { callApi, createUser, joinGroup } from '../../testing/api';
-import { pressButton } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { callApi, createUser, joinGroup } from '../../../dev/testing/api';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openBoard(elapsedDayCount = 0) {
   const user = await createUser('Ayşe');

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { claimParts, createGroup, createUser, joinGroup, markPartsRead } from '../../testing/api';
-import { renderApp } from '../../testing/renderApp';
+import {
+  claimParts,
+  createGroup,
+  createUser,
+  joinGroup,
+  markPartsRead,
+} from '../../../dev/testing/api';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 test('explains the app to a user with no group', async () => {
   await renderApp({ user: await createUser('Ayşe') });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { createFamily } from '../../testing/groupFixtures';
-import { pressLabel, pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { createFamily } from '../../../dev/testing/groupFixtures';
+import { pressLabel, pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openInvite() {
   const { admin, group } = await createFamily();

@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { i18n } from '../../i18n';
-import { createUser, getBoard } from '../../testing/api';
-import { createFamily } from '../../testing/groupFixtures';
-import { pressLabel, typeInto } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { createUser, getBoard } from '../../../dev/testing/api';
+import { createFamily } from '../../../dev/testing/groupFixtures';
+import { pressLabel, typeInto } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openJoin({ displayName = 'Fatma', ...options } = {}) {
   const family = await createFamily();

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useBookmarkStore } from '../../store/useBookmarkStore';
-import { createUser } from '../../testing/api';
-import { renderApp } from '../../testing/renderApp';
+import { createUser } from '../../../dev/testing/api';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const BOOKMARK = { verseKey: 'quran:67:2', pageId: 'hizb:portion3:p2' };
 

@@ -2,13 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { hostLiveSession } from '../../../dev/scripts/liveClient.mjs';
 import { createVoice } from '../../services/voice';
-import { callApi, createUser } from '../../testing/api';
-import { fakeExpoAudio } from '../../testing/fakeExpoAudio';
-import { renderApp } from '../../testing/renderApp';
+import { callApi, createUser } from '../../../dev/testing/api';
+import { fakeExpoAudio } from '../../../dev/testing/fakeExpoAudio';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 jest.mock('expo-audio/build/AudioModule', () => ({
   __esModule: true,
-  default: require('../../testing/fakeExpoAudio').fakeExpoAudio,
+  default: require('../../../dev/testing/fakeExpoAudio').fakeExpoAudio,
 }));
 
 let host;

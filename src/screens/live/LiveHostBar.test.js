@@ -3,16 +3,16 @@ import { Linking } from 'react-native';
 
 import { hostLiveSession, joinLiveSession } from '../../../dev/scripts/liveClient.mjs';
 import { createVoice } from '../../services/voice';
-import { createUser } from '../../testing/api';
-import { fakeExpoAudio } from '../../testing/fakeExpoAudio';
-import { renderApp } from '../../testing/renderApp';
-import { generateTone, measureFrequency } from '../../testing/tones';
+import { createUser } from '../../../dev/testing/api';
+import { fakeExpoAudio } from '../../../dev/testing/fakeExpoAudio';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { generateTone, measureFrequency } from '../../../dev/testing/tones';
 import { parseInviteCode } from '../../utils/codes';
 import { decodeMuLaw } from '../../voice/muLaw';
 
 jest.mock('expo-audio/build/AudioModule', () => ({
   __esModule: true,
-  default: require('../../testing/fakeExpoAudio').fakeExpoAudio,
+  default: require('../../../dev/testing/fakeExpoAudio').fakeExpoAudio,
 }));
 
 const READER_PARAMS = {

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { sendRequest } from '../../testing/api';
-import { pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { sendRequest } from '../../../dev/testing/api';
+import { pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { parseRecoveryCode } from '../../utils/codes';
 
 async function openNameStep() {

@@ -6,9 +6,9 @@ import {
   listPlans,
   listReadDays,
 } from '../../../dev/scripts/planApiClient.mjs';
-import { callApi, createUser, listIndexes } from '../../testing/api';
-import { pressButton } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { callApi, createUser, listIndexes } from '../../../dev/testing/api';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openPlan(planOptions) {
   const user = await createUser('Ayşe');

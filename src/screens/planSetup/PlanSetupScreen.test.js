@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getDateFromToday, listPlans, listReadDays } from '../../../dev/scripts/planApiClient.mjs';
 import { formatCalendarDate } from '../../i18n/formatCalendarDate';
-import { createUser } from '../../testing/api';
-import { renderApp } from '../../testing/renderApp';
+import { createUser } from '../../../dev/testing/api';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
-import { pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 test("opens the operator's details in the app's language", async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

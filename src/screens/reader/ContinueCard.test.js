@@ -1,10 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPlan } from '../../../dev/scripts/planApiClient.mjs';
-import { createUser } from '../../testing/api';
-import { pressLabel } from '../../testing/interactions';
-import { claimReading, readJuz, renderReader, storePosition } from '../../testing/readerFixtures';
-import { renderApp } from '../../testing/renderApp';
+import { createUser } from '../../../dev/testing/api';
+import { pressLabel } from '../../../dev/testing/interactions';
+import {
+  claimReading,
+  readJuz,
+  renderReader,
+  storePosition,
+} from '../../../dev/testing/readerFixtures';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 test('offers the Library to a user with nothing to read', async () => {
   const app = await renderApp({ user: await createUser('Ayşe') });

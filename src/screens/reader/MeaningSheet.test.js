@@ -3,8 +3,8 @@ import * as Clipboard from 'expo-clipboard';
 
 import { loadVerse } from '../../data/verses';
 import { useBookmarkStore } from '../../store/useBookmarkStore';
-import { pressLabel } from '../../testing/interactions';
-import { readBabs, readJuz, renderReader } from '../../testing/readerFixtures';
+import { pressLabel } from '../../../dev/testing/interactions';
+import { readBabs, readJuz, renderReader } from '../../../dev/testing/readerFixtures';
 
 const VERSE = loadVerse('quran:1:2');
 

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadVerse } from '../../data/verses';
-import { pressLabel } from '../../testing/interactions';
+import { pressLabel } from '../../../dev/testing/interactions';
 import {
   readBabs,
   readJuz,
   readPages,
   readPortions,
   renderReader,
-} from '../../testing/readerFixtures';
+} from '../../../dev/testing/readerFixtures';
 
 const BASMALA = loadVerse('quran:1:1').arabic;
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Dimensions } from 'react-native';
 
-import { pressLabel } from '../../testing/interactions';
-import { readBabs, readJuz, readPages, renderReader } from '../../testing/readerFixtures';
+import { pressLabel } from '../../../dev/testing/interactions';
+import { readBabs, readJuz, readPages, renderReader } from '../../../dev/testing/readerFixtures';
 import { listIndexes } from '../../utils/indexRanges';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

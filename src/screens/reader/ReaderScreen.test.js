@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createUser } from '../../testing/api';
-import { pressLabel } from '../../testing/interactions';
+import { createUser } from '../../../dev/testing/api';
+import { pressLabel } from '../../../dev/testing/interactions';
 import {
   listPositionIds,
   readBabs,
   readJuz,
   renderReader,
   storePosition,
-} from '../../testing/readerFixtures';
+} from '../../../dev/testing/readerFixtures';
 
 const waitForPositions = (user, expectedIds) =>
   waitFor(async () => expect(await listPositionIds(user)).toEqual(expectedIds));

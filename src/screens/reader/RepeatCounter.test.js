@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
-import { createUser } from '../../testing/api';
-import { pressLabel } from '../../testing/interactions';
+import { createUser } from '../../../dev/testing/api';
+import { pressLabel } from '../../../dev/testing/interactions';
 import {
   claimReading,
   listCounters,
@@ -11,7 +11,7 @@ import {
   readPortions,
   renderReader,
   storeCounter,
-} from '../../testing/readerFixtures';
+} from '../../../dev/testing/readerFixtures';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -1,8 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { claimParts, createUser, getBoard, joinGroup, releaseParts } from '../../testing/api';
-import { pressLabel } from '../../testing/interactions';
-import { claimReading, readBabs, readJuz, renderReader } from '../../testing/readerFixtures';
+import {
+  claimParts,
+  createUser,
+  getBoard,
+  joinGroup,
+  releaseParts,
+} from '../../../dev/testing/api';
+import { pressLabel } from '../../../dev/testing/interactions';
+import { claimReading, readBabs, readJuz, renderReader } from '../../../dev/testing/readerFixtures';
 
 async function renderRound(reading, startPageId) {
   const { user, group, source } = await claimReading(reading);

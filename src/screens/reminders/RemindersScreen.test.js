@@ -3,8 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPlan } from '../../../dev/scripts/planApiClient.mjs';
 import { createFakeNotifier } from '../../../dev/services/fakeNotifier';
 import { usePreferenceStore } from '../../store/usePreferenceStore';
-import { createUser } from '../../testing/api';
-import { renderApp } from '../../testing/renderApp';
+import { createUser } from '../../../dev/testing/api';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openReminders(notifierOptions) {
   const notifier = createFakeNotifier(notifierOptions);

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { createGroup, createUser, sendRequest } from '../../testing/api';
-import { pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { createGroup, createUser, sendRequest } from '../../../dev/testing/api';
+import { pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { formatRecoveryCode } from '../../utils/codes';
 
 const getUserStatus = async (user) => (await sendRequest(user, 'GET', '/api/users/me')).status;

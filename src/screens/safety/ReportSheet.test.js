@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { i18n } from '../../i18n';
-import { callApi, createGroup, createUser } from '../../testing/api';
-import { createFamily } from '../../testing/groupFixtures';
-import { pressLabel, pressText, typeInto } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { callApi, createGroup, createUser } from '../../../dev/testing/api';
+import { createFamily } from '../../../dev/testing/groupFixtures';
+import { pressLabel, pressText, typeInto } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const COMMENT_LABEL = 'Details (optional)';
 

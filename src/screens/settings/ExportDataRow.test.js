@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createGroup, createUser } from '../../testing/api';
-import { pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
-import { startUnreachableServer } from '../../testing/unreachableServer';
+import { createGroup, createUser } from '../../../dev/testing/api';
+import { pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { startUnreachableServer } from '../../../dev/testing/unreachableServer';
 
 test("shares the user's records as a JSON file", async () => {
   const user = await createUser('Ayşe');

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { callApi, createGroup, createUser, sendRequest } from '../../testing/api';
-import { pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { callApi, createGroup, createUser, sendRequest } from '../../../dev/testing/api';
+import { pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { darkColors } from '../../theme/colors';
 import { formatRecoveryCode } from '../../utils/codes';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { listIndexes, markPartsRead } from '../../testing/api';
-import { createFamily } from '../../testing/groupFixtures';
-import { pressLabel, pressText } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
+import { listIndexes, markPartsRead } from '../../../dev/testing/api';
+import { createFamily } from '../../../dev/testing/groupFixtures';
+import { pressLabel, pressText } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 async function renderCompletedBoard(book, services) {
   const { admin, member, group } = await createFamily({ book });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import manifest from '../../../assets/texts/manifest.json';
-import { createUser } from '../../testing/api';
-import { renderApp } from '../../testing/renderApp';
+import { createUser } from '../../../dev/testing/api';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const openSources = async () => renderApp({ user: await createUser('Ayşe'), route: ['Sources'] });
 

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { createHizbGroup } from '../../../dev/scripts/planApiClient.mjs';
 import { createPublicApi, mapOperations } from '../../api/createPublicApi';
 import { planKeys } from '../../api/queryKeys';
-import { createUser } from '../../testing/api';
+import { createUser } from '../../../dev/testing/api';
 import { addCalendarDays } from '../../utils/calendarDates';
 import { findHizbDay } from '../../utils/hizbSchedule';
 import { listIndexes } from '../../utils/indexRanges';

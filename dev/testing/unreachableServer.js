@@ -1,6 +1,6 @@
 import net from 'node:net';
 
-import { listenOnLoopback } from '../../dev/scripts/network.mjs';
+import { listenOnLoopback } from '../scripts/network.mjs';
 
 /** Resolves to the URL of a loopback server that drops every connection. */
 export function startUnreachableServer() {

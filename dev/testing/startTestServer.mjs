@@ -1,5 +1,5 @@
-import { createTemporaryDatabase } from '../../dev/scripts/database.mjs';
-import { startServer } from '../../dev/scripts/server.mjs';
+import { createTemporaryDatabase } from '../scripts/database.mjs';
+import { startServer } from '../scripts/server.mjs';
 
 /** Jest's global set-up: serves the real API on a temporary database at TEST_API_URL. */
 export default async function startTestServer() {

@@ -5,11 +5,11 @@ import * as Linking from 'expo-linking';
 import * as Network from 'expo-network';
 import { AppState } from 'react-native';
 
-import { createPreviewServices } from '../../dev/services';
+import { createPreviewServices } from '../services';
 import { createStorageEntries } from '../../e2e/support/storageSeed.mjs';
-import { App } from '../App';
-import { clearPersistedStores } from '../store/createPersistedStore';
-import { hideToast } from '../store/useToastStore';
+import { App } from '../../src/App';
+import { clearPersistedStores } from '../../src/store/createPersistedStore';
+import { hideToast } from '../../src/store/useToastStore';
 import './configureRendering';
 
 /** Implements `addListenerMock`, and returns a function that calls its current listeners. */

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 
-import { RuntimeContext } from '../runtime/RuntimeContext';
+import { RuntimeContext } from '../../src/runtime/RuntimeContext';
 import './configureRendering';
 
 /** Renders `useHook` on the runtime of a phone from `startPhone`, and returns its result. */

@@ -1,4 +1,4 @@
-import { dropDatabase } from '../../dev/scripts/database.mjs';
+import { dropDatabase } from '../scripts/database.mjs';
 
 export default async function stopTestServer() {
   await globalThis.testServer.stop();

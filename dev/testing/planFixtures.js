@@ -1,5 +1,5 @@
-import { applyHizbMark } from '../utils/planUpdates';
-import { createPlanSegments } from '../utils/planSegments';
+import { applyHizbMark } from '../../src/utils/planUpdates';
+import { createPlanSegments } from '../../src/utils/planSegments';
 
 export const READ_AT = '2027-01-10T17:00:00.000Z';
 

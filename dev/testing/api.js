@@ -1,6 +1,6 @@
-import { registerUser } from '../../dev/scripts/apiClient.mjs';
+import { registerUser } from '../scripts/apiClient.mjs';
 
-export * from '../../dev/scripts/apiClient.mjs';
+export * from '../scripts/apiClient.mjs';
 
 /** Registers a user on the server that Jest started. */
 export function createUser(displayName, profile) {

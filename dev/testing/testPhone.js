@@ -1,11 +1,11 @@
 import { AxiosError, getAdapter } from 'axios';
 
-import { createFakeSocket } from '../../dev/services/fakeSocket';
+import { createFakeSocket } from '../services/fakeSocket';
 import { createStorageEntries } from '../../e2e/support/storageSeed.mjs';
-import { createRuntime } from '../runtime/createRuntime';
-import { getBoardQueryOptions, getCachedBoard } from '../sync/groupCache';
-import { enqueuePartMarks } from '../sync/partMarks';
-import { overlayIntents } from '../utils/boardChanges';
+import { createRuntime } from '../../src/runtime/createRuntime';
+import { getBoardQueryOptions, getCachedBoard } from '../../src/sync/groupCache';
+import { enqueuePartMarks } from '../../src/sync/partMarks';
+import { overlayIntents } from '../../src/utils/boardChanges';
 import { createMemoryStorage } from './createMemoryStorage';
 
 export const sendRequest = getAdapter('http');
