@@ -67,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.button,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: radius.card,
