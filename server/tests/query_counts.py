@@ -1,9 +1,11 @@
+import asyncio
 from collections.abc import Callable, Sequence
 
 import httpx
 from sqlalchemy import event
 
 from halka.database import get_engine
+from halka.live_sessions.monitor import MONITOR_TASK_NAME
 from tests.factories import parse_success
 
 
@@ -13,6 +15,9 @@ def count_queries(send_request: Callable[[], httpx.Response]) -> int:
 
     def record_query(parameters: Sequence[object], executemany: bool, **_: object) -> None:
         nonlocal query_count
+        # The monitor ends other tests' live sessions at any time.
+        if asyncio.current_task().get_name() == MONITOR_TASK_NAME:
+            return
         query_count += len(parameters) if executemany else 1
 
     engine = get_engine().sync_engine

@@ -52,4 +52,7 @@ async def open_socket(url: str, token: str | None) -> AsyncIterator[SocketClient
         )
         yield client
     finally:
+        # The library raises if it disconnects between a binary event's header and attachment.
+        client.connection.eio.on("message", lambda _: None)
+        await asyncio.sleep(0)
         await client.connection.disconnect()

@@ -27,6 +27,7 @@ from halka.realtime.server import get_socket_server
 from halka.settings import get_settings
 
 CHECK_INTERVAL_SECONDS = 1
+MONITOR_TASK_NAME = "live_session_monitor"
 
 logger = logging.getLogger(__name__)
 
@@ -145,7 +146,7 @@ def get_session_monitor() -> SessionMonitor:
 
 @asynccontextmanager
 async def run_session_monitor() -> AsyncIterator[None]:
-    task = asyncio.create_task(get_session_monitor().run_forever())
+    task = asyncio.create_task(get_session_monitor().run_forever(), name=MONITOR_TASK_NAME)
     try:
         yield
     finally:
